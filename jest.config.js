@@ -1,0 +1,47 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+// Every test runs with the phone outside the bidding zones' time zones.
+process.env.TZ = 'America/Los_Angeles';
+
+const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  'color',
+  'd3-',
+  'internmap',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/test'],
+  transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+};
+
+const APP_TEST_PATTERN = '/test/(acceptance|screens|services)/';
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testRegex: '\\.test\\.js$',
+      testPathIgnorePatterns: [APP_TEST_PATTERN],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testRegex: `${APP_TEST_PATTERN}.*\\.test\\.js$`,
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/helpers/setupAppTests.js'],
+    },
+  ],
+};

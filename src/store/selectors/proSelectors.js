@@ -1,0 +1,9 @@
+import { isFeatureUnlocked } from '../../domain/pro/entitlement.js';
+
+export function selectIsUnlocked(state, feature) {
+  return isFeatureUnlocked(feature, state.entitlement);
+}
+
+export function selectIsPurchaseRunning(state) {
+  return state.purchaseStatus === 'buying' || state.purchaseStatus === 'restoring';
+}

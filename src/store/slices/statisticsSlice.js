@@ -1,0 +1,93 @@
+import { range } from 'd3-array';
+import { PRO_HISTORY_DAY_COUNT } from '../../domain/pro/entitlement.js';
+import { planHistoryRequests } from '../../domain/statistics/historyRequests.js';
+import { formatPriceCsv } from '../../domain/statistics/priceCsv.js';
+import { buildStatistics, getStatisticsInterval } from '../../domain/statistics/statistics.js';
+import { formatIsoDate } from '../../domain/time/calendar.js';
+import { getDayRangeInterval } from '../../domain/time/zoneTime.js';
+import { readRequestedDays, readSlots, writeHistorySlots } from '../../storage/priceRepository.js';
+import { getFailureReason } from '../getFailureReason.js';
+import { selectCalendar } from '../selectors/priceSelectors.js';
+import { selectIsUnlocked } from '../selectors/proSelectors.js';
+import { sharePendingCalls } from '../sharePendingCalls.js';
+
+export function createStatisticsSlice({ database, fileSharer, priceSource, getState, setState }) {
+  // Avoids reading a year of slots on every return to the foreground.
+  const completionDayByZone = new Map();
+
+  async function listHistoryRequests({ zone, today }) {
+    const interval = getStatisticsInterval({ zone, today, dayCount: PRO_HISTORY_DAY_COUNT });
+    return planHistoryRequests({
+      slots: await readSlots(database, zone.code, interval),
+      requestedDays: await readRequestedDays(database, zone.code),
+      zone,
+      today,
+    });
+  }
+
+  async function downloadDays({ firstDay, lastDay }, zone) {
+    const slots = await priceSource.fetchPrices({
+      zoneCode: zone.code,
+      ...getDayRangeInterval(firstDay, lastDay, zone),
+    });
+    await writeHistorySlots(database, {
+      zoneCode: zone.code,
+      slots,
+      requestedDays: range(firstDay, lastDay + 1),
+    });
+  }
+
+  function canDownload(zoneCode) {
+    return getState().zoneCode === zoneCode && selectIsUnlocked(getState(), 'statistics');
+  }
+
+  const downloadZoneHistory = sharePendingCalls(async (zoneCode) => {
+    const { zone, today } = selectCalendar(getState());
+    let failure = null;
+    try {
+      for (const request of await listHistoryRequests({ zone, today })) {
+        if (!canDownload(zoneCode)) break;
+        setState({
+          historyDownload: { status: 'running', storedDayCount: today - 1 - request.lastDay },
+        });
+        await downloadDays(request, zone);
+      }
+      if (canDownload(zoneCode)) completionDayByZone.set(zoneCode, today);
+    } catch (error) {
+      failure = { status: 'failed', failureReason: getFailureReason(error) };
+    }
+    if (getState().zoneCode === zoneCode) setState({ historyDownload: failure });
+  });
+
+  return {
+    /** Null, `{ status: 'running', storedDayCount }` or `{ status: 'failed', failureReason }`. */
+    historyDownload: null,
+
+    /** Downloads the missing days of the past year, newest first. A later call resumes. */
+    async downloadHistory() {
+      const state = getState();
+      if (!state.zoneCode || !canDownload(state.zoneCode)) return;
+      const isComplete = completionDayByZone.get(state.zoneCode) === selectCalendar(state).today;
+      if (isComplete) setState({ historyDownload: null });
+      else await downloadZoneHistory(state.zoneCode);
+    },
+
+    async queryStatistics(dayCount) {
+      const { zone, today } = selectCalendar(getState());
+      const slots = await readSlots(
+        database,
+        zone.code,
+        getStatisticsInterval({ zone, today, dayCount }),
+      );
+      return buildStatistics({ slots, zone, tariffs: getState().tariffs, today, dayCount });
+    },
+
+    async exportStatistics({ hourlyPrices, dayCount }) {
+      const { zone, today } = selectCalendar(getState());
+      await fileSharer.shareCsv({
+        fileName: `kilospot-${zone.shortName}-${formatIsoDate(today)}-${dayCount}d.csv`,
+        text: formatPriceCsv({ hourlyPrices, zone }),
+      });
+    },
+  };
+}

@@ -13,6 +13,8 @@ export const colors = {
   medium: '#F2B84B',
   expensive: '#FF5C7A',
   solar: '#FFD60A',
+  consumption: '#0787B0',
+  prediction: '#4A6B91',
 };
 
 export const statusColors = {
@@ -27,6 +29,19 @@ export const differenceColors = {
   below: colors.cheap,
   equal: colors.secondary,
 };
+
+/** Keyed by the outcome of waiting for a device's cheapest window. */
+export const savingColors = {
+  cheaper: statusColors.success,
+  costlier: statusColors.warning,
+  equal: colors.secondary,
+  unknown: colors.secondary,
+};
+
+export const heatColors = [colors.cheap, colors.medium, colors.expensive];
+
+/** Distinguishes a tariff's rates without reusing the tier colors. */
+export const rateColors = [colors.accent, '#A78BFA', '#F9A8D4', '#5B8DEF', colors.text];
 
 export const opacities = { wash: 0.07, tint: 0.14, outline: 0.35, dimmed: 0.38, pressed: 0.65 };
 
@@ -52,6 +67,7 @@ export const textStyles = {
   value: { fontFamily: fonts.extraBold, fontSize: 20, letterSpacing: -0.6, ...tabular },
   headline: { fontFamily: fonts.extraBold, fontSize: 21, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.bold, fontSize: 17, letterSpacing: -0.2 },
+  button: { fontFamily: fonts.bold, fontSize: 16 },
   figure: { fontFamily: fonts.bold, fontSize: 15, letterSpacing: -0.2, ...tabular },
   label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
@@ -74,6 +90,7 @@ export const spacing = {
   tight: 4,
   small: 8,
   gap: 12,
+  list: 14,
   card: 16,
   screen: 18,
   large: 24,
@@ -88,6 +105,7 @@ export const sizes = {
   meter: 8,
   smallIcon: 14,
   icon: 20,
+  buttonIcon: 22,
   largeIcon: 26,
   iconSquare: 38,
   largeIconSquare: 60,
@@ -95,5 +113,15 @@ export const sizes = {
   input: 48,
   button: 52,
   row: 56,
+  tableCell: 58,
   tabBar: 58,
+};
+
+export const chartHeights = {
+  strip: 76,
+  small: 136,
+  medium: 172,
+  tall: 230,
+  large: 284,
+  heatmap: 380,
 };

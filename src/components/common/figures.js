@@ -1,0 +1,68 @@
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { radii, spacing, textStyles } from '../../theme/theme.js';
+import { AppText, CaptionText, FittedText, FootnoteText } from './AppText.js';
+import { SpreadRow, StretchedRow } from './flex.js';
+import { Panel } from './Panel.js';
+
+const DESIGN_SCREEN_WIDTH = 390;
+
+/** A large number, scaled down in proportion on screens narrower than the design. */
+export function FigureText({ variant, ...textProps }) {
+  const scale = Math.min(1, useWindowDimensions().width / DESIGN_SCREEN_WIDTH);
+  return (
+    <FittedText
+      variant={variant}
+      style={{ fontSize: textStyles[variant].fontSize * scale }}
+      {...textProps}
+    />
+  );
+}
+
+const FigureFrame = styled.View`
+  flex: 1;
+  gap: ${spacing.hairline}px;
+`;
+
+/** A labelled number that shares a row with others. */
+export function Figure({ label, value, color, detail, variant = 'readout' }) {
+  return (
+    <FigureFrame accessible aria-label={[label, value, detail].filter(Boolean).join(' ')}>
+      <FootnoteText>{label}</FootnoteText>
+      <FigureText variant={variant} color={color}>
+        {value}
+      </FigureText>
+      {detail && <FootnoteText>{detail}</FootnoteText>}
+    </FigureFrame>
+  );
+}
+
+const TileFrame = styled(Panel)`
+  flex: 1;
+  flex-direction: row;
+  padding: ${spacing.gap}px ${spacing.tight}px ${spacing.gap}px ${spacing.gap}px;
+  border-radius: ${radii.tile}px;
+`;
+
+export function FigureTile(figureProps) {
+  return (
+    <TileFrame>
+      <Figure variant="value" {...figureProps} />
+    </TileFrame>
+  );
+}
+
+export function TileRow({ children }) {
+  return <StretchedRow $gap={spacing.small}>{children}</StretchedRow>;
+}
+
+export function ValueRow({ label, value, color }) {
+  return (
+    <SpreadRow accessible aria-label={`${label} ${value}`}>
+      <CaptionText>{label}</CaptionText>
+      <AppText variant="figure" color={color} align="right">
+        {value}
+      </AppText>
+    </SpreadRow>
+  );
+}

@@ -37,7 +37,8 @@ export function AxisLabels({ plot, labels, isAbove }) {
 /** Draws labelled horizontal grid lines, as many as the plot's height allows. */
 export function ValueAxis({ plot, scale, formatTick = formatCompactNumber }) {
   const tickCount = Math.max(2, Math.round((plot.bottom - plot.top) / POINTS_PER_TICK));
-  return scale.ticks(tickCount).map((value) => (
+  const ticks = scale.ticks(tickCount);
+return ticks.map((value) => (
     <G key={value}>
       <Line
         x1={plot.left}
@@ -48,7 +49,7 @@ export function ValueAxis({ plot, scale, formatTick = formatCompactNumber }) {
         strokeOpacity={value === 0 ? 1 : 0.55}
       />
       <AxisText x={plot.left - LABEL_GAP} y={scale(value)} anchor="end">
-        {formatTick(value)}
+        {formatTick(value, ticks)}
       </AxisText>
     </G>
   ));

@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { FittedText, FootnoteText } from '../../components/common/AppText.js';
+import { FittedText } from '../../components/common/AppText.js';
 import { FlexItem, Row } from '../../components/common/flex.js';
 import { ListGroup } from '../../components/common/ListGroup.js';
 import { Meter } from '../../components/common/Meter.js';

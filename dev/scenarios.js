@@ -30,7 +30,7 @@ const SOLAR = { ...PRO, solarSystem: SOLAR_SYSTEM };
 export const SCENARIOS = {
   demo: {
     ...SOLAR,
-    devices: [ELECTRIC_CAR, DISHWASHER, { ...WASHER, useSolar: true }],
+    devices: [ELECTRIC_CAR, DISHWASHER, WASHER],
     loggedDayCount: 12,
     enabledRules: ['bestWindow'],
     historyDayCount: 365,
@@ -104,6 +104,7 @@ export const SCENARIOS = {
       { ...ELECTRIC_CAR, departureMinute: 10 * 60 },
     ],
   },
+  'devices-solar': { ...SOLAR, devices: [{ ...WASHER, useSolar: true }] },
   'devices-fixed': { ...PRO, tariffs: [FIXED_TARIFF], devices: [DISHWASHER], permission: 'denied' },
 
   'location-denied': { ...PRO, location: null },

@@ -112,6 +112,7 @@ export const SCREENSHOT_STATES = {
   'devices-ev-level': ['device-states', 'Devices', 'Family car', 'Battery level'],
   'devices-provisional': ['device-states', 'Devices', 'Grandma'],
   'devices-no-saving-denied': ['devices-fixed', 'Devices', 'Dishwasher', 'Remind me'],
+  'devices-solar': ['devices-solar', 'Devices', 'Washing machine'],
   'devices-editor': ['pro', 'Devices', 'Washing machine'],
   'devices-ev-editor': ['pro', 'Devices', 'Electric car'],
   'devices-delete': ['devices-fixed', 'Devices', 'Dishwasher', 'Edit', 'Delete device'],

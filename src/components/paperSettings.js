@@ -1,18 +1,15 @@
 import {
-  CalendarIcon,
   ChevronDownIcon,
   ChevronLeftIcon,
   ChevronRightIcon,
   ChevronUpIcon,
   ClockIcon,
   KeyboardIcon,
-  PencilIcon,
   XIcon,
 } from './icons.js';
 
 // The Material icon names that the date and time pickers request.
 const ICON_BY_MATERIAL_NAME = {
-  'calendar-blank': CalendarIcon,
   'chevron-left': ChevronLeftIcon,
   'chevron-right': ChevronRightIcon,
   'clock-outline': ClockIcon,
@@ -20,7 +17,6 @@ const ICON_BY_MATERIAL_NAME = {
   'keyboard-outline': KeyboardIcon,
   'menu-down': ChevronDownIcon,
   'menu-up': ChevronUpIcon,
-  'pencil-outline': PencilIcon,
 };
 
 function renderIcon({ name, color, size }) {

@@ -6,6 +6,8 @@ import { t } from './i18n.js';
 import { formatDate, formatTwoDigits, formatWeekday } from './timeText.js';
 
 const DAYLIGHT_STEP_HOURS = 3;
+const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
+const MAX_WIDE_COLUMN_COUNT = 4;
 
 function createHourLabel({ x, hourOfDay }) {
   return { x, text: formatTwoDigits(hourOfDay) };
@@ -53,12 +55,14 @@ export function listWeekdayLabels(days) {
 /** Labels the first, middle and last of `days` (`{ epochDay }`), which fill `columnCount` columns. */
 export function listDateLabels(days, columnCount = days.length) {
   const lastIndex = days.length - 1;
-  const hasMiddleLabel = days.length / columnCount > 0.75;
+  const needsYear = days.length > MAX_DAY_COUNT_WITHOUT_YEAR;
+  const hasMiddleLabel = !needsYear && days.length > MAX_WIDE_COLUMN_COUNT;
   const indexes = new Set([0, hasMiddleLabel ? Math.floor(lastIndex / 2) : 0, lastIndex]);
   return [...indexes].map((index) => {
-    const text = formatDate(days[index].epochDay, 'short');
-    if (index === 0) return { x: 0, text, anchor: 'start' };
-    if (index === columnCount - 1) return { x: 1, text, anchor: 'end' };
+    const text = formatDate(days[index].epochDay, needsYear ? 'withYear' : 'short');
+    const isWiderThanColumn = columnCount > MAX_WIDE_COLUMN_COUNT;
+    if (isWiderThanColumn && index === 0) return { x: 0, text, anchor: 'start' };
+    if (isWiderThanColumn && index === lastIndex) return { x: 1, text, anchor: 'end' };
     return { x: getColumnCenter(index, columnCount), text };
   });
 }

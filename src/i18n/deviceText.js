@@ -20,6 +20,7 @@ export function summarizeDevice(device) {
 }
 
 export function formatSaving(suggestion) {
+  if (suggestion.isCoveredBySolar) return t('devices.saving.solar');
   if (suggestion.isCostConstant) return t('devices.saving.constant');
   const { outcome, differenceEur, costEur } = summarizeSaving(suggestion);
   return t(`devices.saving.${outcome}`, { amount: formatEuro(differenceEur ?? costEur) });
@@ -32,14 +33,5 @@ export function formatShortfall({ device, suggestion }, nowMs) {
   return t('devices.infeasible.evDetail', {
     level: computeReachablePct(device, (suggestion.deadlineMs - nowMs) / MINUTE_MS),
     time: formatClockTime(device.departureMinute),
-  });
-}
-
-export function formatDelayTimer({ device, suggestion }, nowMs) {
-  if (suggestion.startMs <= nowMs) return t('devices.startNow');
-  return t('devices.delayTimer', {
-    context: device.kind,
-    startDelay: formatDuration((suggestion.startMs - nowMs) / MINUTE_MS),
-    endDelay: formatDuration((suggestion.endMs - nowMs) / MINUTE_MS),
   });
 }

@@ -16,6 +16,7 @@ import { SolarLogScreen } from '../screens/solar/SolarLogScreen.js';
 import { SolarSetupScreen } from '../screens/solar/SolarSetupScreen.js';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen.js';
 import { TariffEditorScreen } from '../screens/tariff/TariffEditorScreen.js';
+import { selectIsUnlocked } from '../store/selectors/proSelectors.js';
 import { navigationTheme } from '../theme/libraryThemes.js';
 import { TabNavigation } from './TabNavigation.js';
 import { useDeepLinks } from './useDeepLinks.js';
@@ -33,29 +34,35 @@ const MAIN_SCREENS = {
   Zone: ZoneScreen,
   TariffEditor: TariffEditorScreen,
   Consumption: ConsumptionScreen,
-  DeviceDetail: DeviceDetailScreen,
-  DeviceEditor: DeviceEditorScreen,
-  SolarSetup: SolarSetupScreen,
-  SolarLog: SolarLogScreen,
   NotificationRules: NotificationRulesScreen,
   Statistics: StatisticsScreen,
   About: AboutScreen,
 };
 
+const DEVICE_SCREENS = { DeviceDetail: DeviceDetailScreen, DeviceEditor: DeviceEditorScreen };
+const SOLAR_SCREENS = { SolarSetup: SolarSetupScreen, SolarLog: SolarLogScreen };
+
+/** A locked feature has no routes: no link opens its screens, and a refund closes them. */
+function useAvailableScreens() {
+  const isOnboarded = useAppStore((state) => state.isOnboarded);
+  const hasDevices = useAppStore((state) => selectIsUnlocked(state, 'devices'));
+  const hasSolar = useAppStore((state) => selectIsUnlocked(state, 'solar'));
+  if (!isOnboarded) return ONBOARDING_SCREENS;
+  return { ...MAIN_SCREENS, ...(hasDevices && DEVICE_SCREENS), ...(hasSolar && SOLAR_SCREENS) };
+}
+
 export function AppNavigation() {
   useAppLifecycle();
   const linking = useDeepLinks();
-  const isOnboarded = useAppStore((state) => state.isOnboarded);
+  const screens = useAvailableScreens();
   const isProSheetOpen = useAppStore((state) => state.isProSheetOpen);
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(isOnboarded ? MAIN_SCREENS : ONBOARDING_SCREENS).map(
-          ([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ),
-        )}
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
       {isProSheetOpen && <ProSheet />}
     </NavigationContainer>

@@ -1,7 +1,10 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import { useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { colors } from '../../theme/theme.js';
 import { getPlotX } from './plotArea.js';
+
+const DENSE_POINT_COUNT = 200;
 
 /** Draws `points` (`{ fraction, value }`) as a line over a gradient. A null value leaves a gap. */
 export function AreaLine({ plot, scale, points, color, curve = curveMonotoneX }) {
@@ -13,6 +16,13 @@ export function AreaLine({ plot, scale, points, color, curve = curveMonotoneX })
     .y1((point) => scale(point.value))
     .curve(curve);
   const buildLinePath = buildAreaPath.lineY1();
+  const lineProps = {
+    d: buildLinePath(points),
+    fill: 'none',
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+  const strokeWidth = points.length > DENSE_POINT_COUNT ? 1 : 2;
 
   return (
     <>
@@ -23,14 +33,9 @@ export function AreaLine({ plot, scale, points, color, curve = curveMonotoneX })
         </LinearGradient>
       </Defs>
       <Path d={buildAreaPath(points)} fill={`url(#${gradientId})`} />
-      <Path
-        d={buildLinePath(points)}
-        fill="none"
-        stroke={color}
-        strokeWidth={2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      {/* The outline keeps the line legible where it crosses bars. */}
+      <Path {...lineProps} stroke={colors.surface} strokeWidth={strokeWidth + 1.5} />
+      <Path {...lineProps} stroke={color} strokeWidth={strokeWidth} />
     </>
   );
 }

@@ -19,7 +19,9 @@ import { AxisLabels } from './axes.js';
 import { Bars } from './Bars.js';
 import { getPlotX, usePlotArea } from './plotArea.js';
 
-/** The market prices of at least the next 24 hours, with a frame around `window`. */
+const MAX_DURATION_MS = 2 * DAY_MS;
+
+/** The market prices of the next 24 to 48 hours, with a frame around `window`. */
 export function WindowChart({ window, height }) {
   const { t } = useTranslation();
   const hourlyPrices = useAppStore(selectHourlyPrices);
@@ -28,17 +30,16 @@ export function WindowChart({ window, height }) {
   // The margins keep the frame's stroke inside the drawing.
   const plot = usePlotArea({ height, axisWidth: 1, rightMargin: 1 });
 
-  const interval = {
-    startMs,
-    endMs: Math.max(startMs + DAY_MS, ceilToStep(window.endMs, HOUR_MS)),
-  };
+  const durationMs = Math.max(DAY_MS, ceilToStep(window.endMs, HOUR_MS) - startMs);
+  const interval = { startMs, endMs: startMs + Math.min(durationMs, MAX_DURATION_MS) };
   const bars = buildPriceBars(hourlyPrices, interval, window);
   const scale = createValueScale(
     bars.map((bar) => bar.value),
     [plot.bottom, plot.top],
   );
-  const frameLeft = getPlotX(plot, Math.max(0, getTimeFraction(window.startMs, interval)));
-  const frameRight = getPlotX(plot, getTimeFraction(window.endMs, interval));
+  const [frameLeft, frameRight] = [window.startMs, window.endMs].map((instantMs) =>
+    getPlotX(plot, Math.min(1, getTimeFraction(instantMs, interval))),
+  );
 
   return (
     <View

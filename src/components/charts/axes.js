@@ -4,6 +4,7 @@ import { colors, textStyles } from '../../theme/theme.js';
 import { getPlotX } from './plotArea.js';
 
 const POINTS_PER_TICK = 48;
+const MIN_TICK_COUNT = 3;
 const LABEL_GAP = 6;
 const LABEL_ROW_OFFSET = 13;
 
@@ -34,11 +35,17 @@ export function AxisLabels({ plot, labels, isAbove }) {
   ));
 }
 
+function listTicks(plot, scale) {
+  // d3 treats the count as a hint and can return far fewer ticks.
+  const countHint = Math.round((plot.bottom - plot.top) / POINTS_PER_TICK);
+  const ticks = scale.ticks(countHint);
+  return ticks.length >= MIN_TICK_COUNT ? ticks : scale.ticks(countHint + 1);
+}
+
 /** Draws labelled horizontal grid lines, as many as the plot's height allows. */
 export function ValueAxis({ plot, scale, formatTick = formatCompactNumber }) {
-  const tickCount = Math.max(2, Math.round((plot.bottom - plot.top) / POINTS_PER_TICK));
-  const ticks = scale.ticks(tickCount);
-return ticks.map((value) => (
+  const ticks = listTicks(plot, scale);
+  return ticks.map((value) => (
     <G key={value}>
       <Line
         x1={plot.left}

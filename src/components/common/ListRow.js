@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { colors, sizes } from '../../theme/theme.js';
 import { ChevronRightIcon } from '../icons.js';
 import { AppText, CaptionText } from './AppText.js';
@@ -8,14 +9,16 @@ import { PressableArea } from './PressableArea.js';
 
 const RowFrame = styled(Row)`
   min-height: ${sizes.row}px;
+  gap: 11px;
   padding: 9px 0;
 `;
 
-/** `children` are aligned to the trailing edge. */
-export function ListRow({ icon, color, title, detail, children }) {
+/** `children` are aligned to the trailing edge. An optional icon is omitted on a narrow screen. */
+export function ListRow({ icon, isIconOptional, color, title, detail, children }) {
+  const isIconOmitted = useIsNarrowScreen() && isIconOptional;
   return (
     <RowFrame>
-      {icon && <IconSquare icon={icon} color={color} />}
+      {icon && !isIconOmitted && <IconSquare icon={icon} color={color} />}
       <FlexItem>
         <AppText variant="label">{title}</AppText>
         {detail && <CaptionText>{detail}</CaptionText>}

@@ -2,6 +2,7 @@ import styled from 'styled-components/native';
 import { colors, opacities, radii, sizes } from '../../theme/theme.js';
 
 const Track = styled.View`
+  height: ${sizes.meter}px;
   border-radius: ${radii.round}px;
   background-color: ${colors.border};
 `;
@@ -33,7 +34,7 @@ export function ProgressMeter({ label, value, max, color = colors.accent }) {
       aria-valuemax={max}
       aria-valuenow={value}
     >
-      <Meter endFraction={value / max} color={color} />
+      {value > 0 && <Meter endFraction={value / max} color={color} />}
     </Track>
   );
 }

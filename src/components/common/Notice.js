@@ -18,7 +18,7 @@ export function Notice({ color = statusColors.warning, link, button, children, .
   const footer = button ? <ActionButton isSecondary {...button} /> : children;
   return (
     <TintedPanel $color={color} aria-live="polite">
-      <ListRow color={color} {...rowProps}>
+      <ListRow color={color} isIconOptional={Boolean(link)} {...rowProps}>
         {link && <TextButton {...link} />}
       </ListRow>
       {footer && <Footer>{footer}</Footer>}

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { radii, spacing, textStyles } from '../../theme/theme.js';
 import { AppText, CaptionText, FittedText, FootnoteText } from './AppText.js';
 import { SpreadRow, StretchedRow } from './flex.js';
@@ -40,13 +41,15 @@ export function Figure({ label, value, color, detail, variant = 'readout' }) {
 const TileFrame = styled(Panel)`
   flex: 1;
   flex-direction: row;
-  padding: ${spacing.gap}px ${spacing.tight}px ${spacing.gap}px ${spacing.gap}px;
+  padding: ${spacing.gap}px 0;
+  padding-left: ${({ $isNarrow }) => ($isNarrow ? spacing.small : spacing.gap)}px;
   border-radius: ${radii.tile}px;
 `;
 
 export function FigureTile(figureProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <TileFrame>
+    <TileFrame $isNarrow={isNarrowScreen}>
       <Figure variant="value" {...figureProps} />
     </TileFrame>
   );

@@ -47,7 +47,7 @@ export function DateField({ name, rules, label, hint, dayRange }) {
           visible
           startWeekOnMonday
           mode="single"
-          inputEnabled={false}
+          allowEditing={false}
           locale={PICKER_LOCALE}
           label={label}
           saveLabel={t('common.ok')}

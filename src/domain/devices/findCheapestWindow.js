@@ -16,6 +16,7 @@ import { getDeviceLoad } from './device.js';
  * @property {number | null} savingEur Against starting now, signed; null if that cost is unknown.
  * @property {boolean} isProvisional The allowed interval reaches past the published prices.
  * @property {boolean} isCostConstant Every candidate costs the same as starting now.
+ * @property {boolean} isCoveredBySolar The window draws no power from the grid.
  * @property {number} deadlineMs End of the allowed interval.
  * @property {number} deadlineDay Local day of `deadlineMs`, which identifies the allowed interval.
  * @property {number} shortfallMin Minutes by which the run exceeds the allowed interval.
@@ -30,6 +31,7 @@ const NO_WINDOW = {
   savingEur: null,
   isProvisional: false,
   isCostConstant: false,
+  isCoveredBySolar: false,
 };
 
 /** Returns the cost of `run` at the price `priceKey`, or null if any part of it has no price. */
@@ -54,6 +56,7 @@ function evaluateRun(segments, startMs, runMs) {
     endMs,
     costEur: sumCostEur(runSegments, { startMs, endMs }, 'billedCkWh'),
     marketCostEur: sumCostEur(runSegments, { startMs, endMs }, 'spotCkWh'),
+    isCoveredBySolar: runSegments.every((segment) => segment.gridKw === 0),
   };
 }
 
@@ -106,6 +109,7 @@ export function findCheapestWindow({ device, slots, zone, tariffs, solarHours, n
     startMs: cheapestRun.startMs,
     endMs: cheapestRun.endMs,
     costEur: cheapestRun.costEur,
+    isCoveredBySolar: cheapestRun.isCoveredBySolar,
     savingEur: immediateCostEur === null ? null : immediateCostEur - cheapestRun.costEur,
     isProvisional: sliceByInterval(segments, allowed).some((segment) => segment.spotCkWh === null),
     isCostConstant: candidates.every((run) => compareCosts(run.costEur, immediateCostEur) === 0),

@@ -12,10 +12,12 @@ import { StaleNotice } from '../../components/prices/StaleNotice.js';
 import { PaywallCard } from '../../components/pro/PaywallCard.js';
 import { useAppStore } from '../../contexts/StoreContext.js';
 import { DEVICE_KINDS } from '../../domain/devices/device.js';
+import { findNextCheapWindow } from '../../domain/prices/cheapWindow.js';
 import { selectDevicePlans } from '../../store/selectors/deviceSelectors.js';
 import {
+  selectCheapWindows,
   selectCurrentTariff,
-  selectNextCheapWindow,
+  selectNowMs,
 } from '../../store/selectors/priceSelectors.js';
 import { selectIsUnlocked } from '../../store/selectors/proSelectors.js';
 import { chartHeights } from '../../theme/theme.js';
@@ -23,7 +25,9 @@ import { ICON_BY_DEVICE_KIND } from './deviceIcons.js';
 import { DevicePanel } from './DevicePanel.js';
 
 function DevicesPaywall() {
-  const cheapWindow = useAppStore(selectNextCheapWindow);
+  const nowMs = useAppStore(selectNowMs);
+  const futureWindows = useAppStore(selectCheapWindows).filter(([first]) => first.startMs > nowMs);
+  const cheapWindow = findNextCheapWindow(futureWindows, nowMs);
   return (
     <PaywallCard feature="devices">
       {cheapWindow && <WindowChart window={cheapWindow} height={chartHeights.small} />}

@@ -1,45 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { TierLegend } from '../../components/charts/ChartLegend.js';
 import { WindowChart } from '../../components/charts/WindowChart.js';
-import { AppText, CaptionText } from '../../components/common/AppText.js';
-import { FigureText } from '../../components/common/figures.js';
-import { Column, SpreadRow } from '../../components/common/flex.js';
 import { Notice } from '../../components/common/Notice.js';
-import { Panel, SummaryPanel } from '../../components/common/Panel.js';
-import { Tag } from '../../components/common/Tag.js';
-import { EqualIcon, HourglassIcon } from '../../components/icons.js';
+import { Panel } from '../../components/common/Panel.js';
+import { EqualIcon, HourglassIcon, SunIcon } from '../../components/icons.js';
 import { EstimateNote } from '../../components/prices/EstimateNote.js';
-import { useAppStore } from '../../contexts/StoreContext.js';
-import { findPrevailingTier } from '../../domain/prices/tierSummary.js';
-import { getEpochDay } from '../../domain/time/zoneTime.js';
-import { formatDelayTimer } from '../../i18n/deviceText.js';
-import { formatDayInSentence, formatTimeRange } from '../../i18n/timeText.js';
-import {
-  selectCalendar,
-  selectHourlyPrices,
-  selectNowMs,
-} from '../../store/selectors/priceSelectors.js';
-import { chartHeights, colors, spacing } from '../../theme/theme.js';
+import { chartHeights, colors } from '../../theme/theme.js';
 import { CostTiles } from './CostTiles.js';
+import { WindowHeadline } from './WindowHeadline.js';
 
-function WindowHeadline({ plan }) {
+function CostNotice({ suggestion }) {
   const { t } = useTranslation();
-  const { zone, today } = useAppStore(selectCalendar);
-  const nowMs = useAppStore(selectNowMs);
-  const tier = findPrevailingTier(useAppStore(selectHourlyPrices), plan.suggestion);
-  const day = formatDayInSentence(getEpochDay(plan.suggestion.startMs, zone), today);
-
+  if (suggestion.isCoveredBySolar) {
+    return (
+      <Notice
+        icon={SunIcon}
+        color={colors.solar}
+        title={t('devices.saving.solar')}
+        detail={t('devices.solarCostDetail')}
+      />
+    );
+  }
+  if (!suggestion.isCostConstant) return null;
   return (
-    <SummaryPanel color={tier ? colors[tier] : colors.accent}>
-      <Column $gap={spacing.tight}>
-        <SpreadRow>
-          <CaptionText>{t('devices.bestWindow', { day })}</CaptionText>
-          {tier && <Tag label={t(`tiers.${tier}`)} color={colors[tier]} />}
-        </SpreadRow>
-        <FigureText variant="display">{formatTimeRange(plan.suggestion, zone)}</FigureText>
-        <AppText variant="caption">{formatDelayTimer(plan, nowMs)}</AppText>
-      </Column>
-    </SummaryPanel>
+    <Notice
+      icon={EqualIcon}
+      color={colors.accent}
+      title={t('devices.saving.constant')}
+      detail={t('devices.constantCostDetail')}
+    />
   );
 }
 
@@ -50,7 +39,7 @@ export function WindowDetails({ plan }) {
 
   return (
     <>
-      <WindowHeadline plan={plan} />
+      <WindowHeadline suggestion={suggestion} />
       <CostTiles plan={plan} />
       {suggestion.isProvisional && (
         <Notice
@@ -59,14 +48,7 @@ export function WindowDetails({ plan }) {
           detail={t('devices.provisional.detail')}
         />
       )}
-      {suggestion.isCostConstant && (
-        <Notice
-          icon={EqualIcon}
-          color={colors.accent}
-          title={t('devices.saving.constant')}
-          detail={t('devices.constantCostDetail')}
-        />
-      )}
+      <CostNotice suggestion={suggestion} />
       <Panel>
         <WindowChart window={suggestion} height={chartHeights.medium} />
         <TierLegend />

@@ -22,6 +22,7 @@ function formatRuleDetail(rule) {
 export function describeRule(rule) {
   return {
     ...STYLE_BY_KIND[rule.kind],
+    isIconOptional: true,
     title: t(`notifications.${rule.kind}.title`),
     detail: formatRuleDetail(rule),
   };

@@ -20,6 +20,7 @@ export function CheapWindowPanel() {
   return (
     <ListPanel>
       <ListRow
+        isIconOptional
         icon={ClockIcon}
         color={cheapWindow ? colors.cheap : colors.secondary}
         title={formatCheapWindowTitle({ cheapWindow, zone, nowMs })}

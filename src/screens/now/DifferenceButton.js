@@ -14,6 +14,7 @@ import {
 import { BottomSheet } from '../../components/overlays/BottomSheet.js';
 import { PriceBreakdown } from '../../components/prices/PriceBreakdown.js';
 import { computeDifference } from '../../domain/prices/difference.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { formatPrice } from '../../i18n/numberText.js';
 import {
   applyOpacity,
@@ -40,6 +41,7 @@ const TintedArea = styled(PressableArea)`
 /** Shows the difference from the market, and explains it when pressed. */
 export function DifferenceButton({ price, tariff }) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { differenceCkWh, direction } = computeDifference(price);
   const color = differenceColors[direction];
@@ -55,7 +57,7 @@ export function DifferenceButton({ price, tariff }) {
       >
         <DirectionIcon color={color} size={sizes.icon} />
         <FlexItem>
-          <AppText variant="label" color={color}>
+          <AppText variant={isNarrowScreen ? 'control' : 'label'} color={color}>
             {t(`now.difference.${direction}`, { amount: formatPrice(Math.abs(differenceCkWh)) })}
           </AppText>
         </FlexItem>

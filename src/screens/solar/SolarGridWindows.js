@@ -26,6 +26,7 @@ export function SolarGridWindows() {
     <ListGroup>
       {upcomingWindows.map((window) => (
         <ListRow
+          isIconOptional
           key={window.startMs}
           icon={SparklesIcon}
           color={colors.cheap}

@@ -8,7 +8,6 @@ import { StatePanel } from '../../components/common/StatePanel.js';
 import { SlidersHorizontalIcon, SunIcon } from '../../components/icons.js';
 import { TabLayout } from '../../components/layout/TabLayout.js';
 import { ICON_BY_FAILURE_REASON } from '../../components/prices/failureIcons.js';
-import { PaywallCard } from '../../components/pro/PaywallCard.js';
 import { useAppStore } from '../../contexts/StoreContext.js';
 import { summarizeSolarSystem } from '../../i18n/solarText.js';
 import { formatTimeWithDay } from '../../i18n/timeText.js';
@@ -21,6 +20,7 @@ import {
 import { colors } from '../../theme/theme.js';
 import { SolarGridWindows } from './SolarGridWindows.js';
 import { SolarHistory } from './SolarHistory.js';
+import { SolarPaywall } from './SolarPaywall.js';
 import { SolarTodayPanel } from './SolarTodayPanel.js';
 import { SolarWeekList } from './SolarWeekList.js';
 
@@ -82,7 +82,7 @@ export function SolarScreen({ navigation }) {
             button={{ label: t('solar.empty.action'), onPress: openSetup }}
           />
         ) : (
-          <PaywallCard feature="solar" />
+          <SolarPaywall />
         )}
       </TabLayout>
     );

@@ -1,5 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { FootnoteText } from '../../components/common/AppText.js';
 import { TextButton } from '../../components/common/buttons.js';
 import { WrappingRow } from '../../components/common/flex.js';
@@ -9,12 +10,20 @@ import { OptionChip } from '../../components/forms/options.js';
 import { TimeField } from '../../components/forms/TimeField.js';
 import { FormSheet } from '../../components/overlays/FormSheet.js';
 import { findOverlappingPeriod } from '../../domain/tariffs/periods.js';
-import { MONDAY_TO_SUNDAY } from '../../domain/time/calendar.js';
+import { MONDAY_TO_FRIDAY, SATURDAY, SUNDAY } from '../../domain/time/calendar.js';
 import { formatPeriod, formatRateName } from '../../i18n/tariffText.js';
 import { formatWeekday } from '../../i18n/timeText.js';
 import { spacing, statusColors } from '../../theme/theme.js';
 
 const REVALIDATE_DAYS = { deps: 'days' };
+// Where seven chips do not fit on one line, the weekend wraps as a group.
+const WEEKDAY_GROUPS = [MONDAY_TO_FRIDAY, [SATURDAY, SUNDAY]];
+
+const ChipGroup = styled.View`
+  flex-direction: row;
+  flex-grow: ${({ $chipCount }) => $chipCount};
+  gap: ${spacing.tight}px;
+`;
 
 function WeekdaysField({ otherPeriods }) {
   const { t } = useTranslation();
@@ -43,14 +52,18 @@ function WeekdaysField({ otherPeriods }) {
   return (
     <FieldFrame label={t('tariff.period.days')} error={fieldState.error}>
       <WrappingRow $gap={spacing.tight}>
-        {MONDAY_TO_SUNDAY.map((weekday) => (
-          <OptionChip
-            key={weekday}
-            role="checkbox"
-            label={formatWeekday(weekday)}
-            isSelected={selectedDays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
+        {WEEKDAY_GROUPS.map((weekdays) => (
+          <ChipGroup key={weekdays[0]} $chipCount={weekdays.length}>
+            {weekdays.map((weekday) => (
+              <OptionChip
+                key={weekday}
+                role="checkbox"
+                label={formatWeekday(weekday)}
+                isSelected={selectedDays.includes(weekday)}
+                onPress={() => toggleWeekday(weekday)}
+              />
+            ))}
+          </ChipGroup>
         ))}
       </WrappingRow>
     </FieldFrame>

@@ -11,20 +11,24 @@
       android:layout_weight="1" />
 
     <LinearLayout
-      android:layout_width="wrap_content"
+      android:layout_width="0dp"
       android:layout_height="wrap_content"
-      android:gravity="end"
+      android:layout_marginStart="8dp"
+      android:layout_weight="1"
       android:orientation="vertical">
 
       <TextView
         android:id="@+id/widget_window_label"
-        style="@style/WidgetText" />
+        style="@style/WidgetText.AutoSized"
+        android:gravity="end|center_vertical" />
 
       <TextView
         android:id="@+id/widget_window_text"
-        style="@style/WidgetText"
+        style="@style/WidgetText.AutoSized"
+        android:layout_height="20sp"
+        android:autoSizeMaxTextSize="15sp"
+        android:gravity="end|center_vertical"
         android:textColor="@color/widget_cheap"
-        android:textSize="15sp"
         android:textStyle="bold" />
     </LinearLayout>
   </LinearLayout>

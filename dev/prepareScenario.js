@@ -45,9 +45,9 @@ function createFakeServices(scenario, connection, clock) {
 async function logPastProduction(store, dayCount) {
   for (let daysAgo = 1; daysAgo <= dayCount; daysAgo += 1) {
     const state = store.getState();
-    const { epochDay, predictedKwh } = selectSolarLogEntry(state, selectToday(state) - daysAgo);
+    const entry = selectSolarLogEntry(state, selectToday(state) - daysAgo);
     const ratio = ACTUAL_TO_PREDICTED_RATIOS[daysAgo % ACTUAL_TO_PREDICTED_RATIOS.length];
-    await state.logSolarActual({ epochDay, actualKwh: roundDecimal(predictedKwh * ratio, 1) });
+    await state.saveSolarActual(entry, roundDecimal(entry.predictedKwh * ratio, 1));
   }
 }
 

@@ -19,19 +19,28 @@ export function summarizeDevice(device) {
   });
 }
 
-export function formatSaving(suggestion) {
+export function formatSaving(suggestion, tariff) {
   if (suggestion.isCoveredBySolar) return t('devices.saving.solar');
-  if (suggestion.isCostConstant) return t('devices.saving.constant');
+  if (suggestion.isCostConstant) return t('devices.saving.constant', { context: tariff?.type });
   const { outcome, differenceEur, costEur } = summarizeSaving(suggestion);
   return t(`devices.saving.${outcome}`, { amount: formatEuro(differenceEur ?? costEur) });
 }
 
-/** Explains an `infeasible` suggestion. */
-export function formatShortfall({ device, suggestion }, nowMs) {
-  if (device.kind !== 'ev')
-    return t('devices.infeasible.detail', { duration: formatDuration(suggestion.shortfallMin) });
-  return t('devices.infeasible.evDetail', {
-    level: computeReachablePct(device, (suggestion.deadlineMs - nowMs) / MINUTE_MS),
-    time: formatClockTime(device.departureMinute),
-  });
+/** Returns the title and detail of an `infeasible` suggestion. */
+export function describeShortfall({ device, suggestion }, nowMs) {
+  const title = t('devices.infeasible.title');
+  if (device.kind !== 'ev') {
+    return {
+      title,
+      detail: t('devices.infeasible.detail', { duration: formatDuration(suggestion.shortfallMin) }),
+    };
+  }
+  const level = computeReachablePct(device, (suggestion.deadlineMs - nowMs) / MINUTE_MS);
+  return {
+    title: level === device.evTargetPct ? t('devices.infeasible.onlyNow') : title,
+    detail: t('devices.infeasible.evDetail', {
+      level,
+      time: formatClockTime(device.departureMinute),
+    }),
+  };
 }

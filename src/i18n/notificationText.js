@@ -42,7 +42,10 @@ export function describeBestWindow({ device, suggestion, tariff, zone }) {
     range: formatTimeRange(suggestion, zone),
     cost: formatEuro(suggestion.costEur),
   });
-  return { title: device.name, body };
+  return {
+    title: device.name,
+    body: suggestion.isProvisional ? t('push.provisional', { text: body }) : body,
+  };
 }
 
 export function describePriceAlert({ rule, run, tariff, zone }) {

@@ -1,4 +1,5 @@
 import { extent } from 'd3-array';
+import { listTypedRates } from '../domain/tariffs/versions.js';
 import { MONDAY_TO_SUNDAY } from '../domain/time/calendar.js';
 import { t } from './i18n.js';
 import { formatCompactNumber } from './numberText.js';
@@ -32,11 +33,7 @@ export function formatBaseRateName(periods) {
 }
 
 export function summarizeTariff(tariff) {
-  const rates = [
-    tariff.energyCkWh ?? tariff.markupCkWh,
-    ...tariff.periods.map((period) => period.priceCkWh),
-  ];
-  const distinctExtremes = [...new Set(extent(rates))];
+  const distinctExtremes = [...new Set(extent(listTypedRates(tariff)))];
   const isNet = !tariff.pricesIncludeVat && tariff.type !== 'regulated';
   const summary = t(`tariff.types.${tariff.type}.summary`, {
     rates: distinctExtremes.map(formatCompactNumber).join('–'),

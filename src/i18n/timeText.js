@@ -1,5 +1,11 @@
 import { getDateParts, getWeekday } from '../domain/time/calendar.js';
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../domain/time/units.js';
+import {
+  DAY_MS,
+  HOURS_PER_DAY,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from '../domain/time/units.js';
 import {
   getDayInterval,
   getEpochDay,
@@ -31,8 +37,13 @@ export function formatTime(instantMs, zone) {
   return formatClockTime(getMinuteOfDay(instantMs, zone));
 }
 
+/** Returns "23:00–07:00", or "23:00–Mon 07:00" for a day or longer. */
 export function formatTimeRange({ startMs, endMs }, zone) {
-  return formatClockRange(getMinuteOfDay(startMs, zone), getMinuteOfDay(endMs, zone));
+  // Counting on from the last minute keeps the hour before a clock change one hour long.
+  const endTime = formatClockTime((getMinuteOfDay(endMs - MINUTE_MS, zone) + 1) % MINUTES_PER_DAY);
+  const endDay =
+    endMs - startMs < DAY_MS ? '' : `${formatWeekday(getWeekday(getEpochDay(endMs, zone)))} `;
+  return `${formatTime(startMs, zone)}–${endDay}${endTime}`;
 }
 
 /** Returns for example "18:00–20:00". */

@@ -23,6 +23,8 @@ export function FootnoteText(props) {
 }
 
 /** One line that shrinks to fit, for figures that must not wrap. */
-export function FittedText(props) {
-  return <AppText numberOfLines={1} adjustsFontSizeToFit {...props} />;
+export function FittedText({ style, ...textProps }) {
+  // iOS does not shrink a fixed `lineHeight`, so its fit test could fail at every font size.
+  const fittedStyle = [style, { lineHeight: undefined }];
+  return <AppText numberOfLines={1} adjustsFontSizeToFit style={fittedStyle} {...textProps} />;
 }

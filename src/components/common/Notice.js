@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { applyOpacity, opacities, spacing, statusColors } from '../../theme/theme.js';
 import { ActionButton, TextButton } from './buttons.js';
 import { ListPanel } from './ListGroup.js';
@@ -14,10 +15,18 @@ const Footer = styled.View`
 `;
 
 /** An inline message. `link` and `button` (`{ label, onPress }`) appear beside and below it. */
-export function Notice({ color = statusColors.warning, link, button, children, ...rowProps }) {
+export function Notice({
+  color = statusColors.warning,
+  isAnnounced,
+  link,
+  button,
+  children,
+  ...rowProps
+}) {
+  useAnnouncement(isAnnounced && rowProps.title);
   const footer = button ? <ActionButton isSecondary {...button} /> : children;
   return (
-    <TintedPanel $color={color} aria-live="polite">
+    <TintedPanel $color={color}>
       <ListRow color={color} isIconOptional={Boolean(link)} {...rowProps}>
         {link && <TextButton {...link} />}
       </ListRow>

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { colors, radii, sizes, spacing, statusColors } from '../../theme/theme.js';
 import { CaptionText, FootnoteText } from '../common/AppText.js';
 import { Column } from '../common/flex.js';
@@ -21,12 +22,13 @@ export const InputBox = styled.View`
 
 /** Puts `label` above a control, and its `error` or `hint` below. */
 export function FieldFrame({ label, hint, error, children }) {
+  useAnnouncement(error && `${label}: ${error.message}`);
   return (
     <Column $gap={6}>
       <CaptionText>{label}</CaptionText>
       {children}
       {error && (
-        <CaptionText role="alert" aria-live="polite" color={statusColors.error}>
+        <CaptionText role="alert" color={statusColors.error}>
           {error.message}
         </CaptionText>
       )}

@@ -10,7 +10,11 @@ const FRAME_STYLE = { flex: 1, backgroundColor: colors.background };
 export function ScreenFrame({ header, footer, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={FRAME_STYLE}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={FRAME_STYLE}
+    >
       <FlexItem style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         {header}
         <ScrollContent>{children}</ScrollContent>

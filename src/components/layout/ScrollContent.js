@@ -6,10 +6,10 @@ import { spacing } from '../../theme/theme.js';
 const CONTENT_STYLE = { gap: spacing.gap, padding: spacing.screen, paddingTop: spacing.tight };
 
 export function ScrollContent(scrollViewProps) {
-  const scrollViewRef = useFocusedInputScroll();
+  const keyboardProps = useFocusedInputScroll();
   return (
     <ScrollView
-      ref={scrollViewRef}
+      {...keyboardProps}
       contentContainerStyle={CONTENT_STYLE}
       indicatorStyle="white"
       keyboardDismissMode="interactive"

@@ -20,6 +20,8 @@ import { Footer, ScrollContent } from '../layout/ScrollContent.js';
 const SLIDE_DURATION_MS = 220;
 const DISMISS_DISTANCE = 80;
 const FILL_STYLE = { flex: 1 };
+// On iOS, Paper's Surface stretches its inner layer for `height` but not for `flex`.
+const FULL_HEIGHT_STYLE = { height: '100%' };
 const EDGE_TO_EDGE_STYLE = { marginTop: 0, marginBottom: 0 };
 
 const Sheet = styled(Animated.View)`
@@ -74,9 +76,13 @@ export function BottomSheet({ title, footer, onDismiss, children }) {
         visible
         onDismiss={onDismiss}
         style={EDGE_TO_EDGE_STYLE}
-        contentContainerStyle={FILL_STYLE}
+        contentContainerStyle={FULL_HEIGHT_STYLE}
       >
-        <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={FILL_STYLE}
+        >
           <Pressable
             role="button"
             aria-label={t('common.close')}

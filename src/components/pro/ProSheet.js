@@ -34,6 +34,7 @@ export function ProSheet() {
   const ownedControls = (
     <Column>
       <Notice
+        isAnnounced
         icon={CircleCheckIcon}
         color={statusColors.success}
         title={t('pro.owned.title')}

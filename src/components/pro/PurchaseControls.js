@@ -51,6 +51,7 @@ export function PurchaseControls() {
     <Column $gap={spacing.small}>
       {noticeStatus && (
         <Notice
+          isAnnounced
           {...NOTICE_STYLE_BY_STATUS[noticeStatus]}
           title={t(`pro.status.${noticeStatus}.title`)}
           detail={t(`pro.status.${noticeStatus}.detail`)}

@@ -24,20 +24,21 @@ function isSameNotification(first, second) {
  * `fireTimesById` records when each scheduled id falls due. An id that has fallen due is never
  * scheduled again, and is left pending while it is planned, because Android may deliver it late.
  */
-export function diffNotifications({ planned, pending, fireTimesById, nowMs }) {
+export function diffNotifications({ planned, pending, fireTimesById, mustRescheduleAll, nowMs }) {
   const dueEntries = Object.entries(fireTimesById).filter(
     ([, fireAtMs]) => fireAtMs <= nowMs && fireAtMs > nowMs - FIRE_TIME_RETENTION_MS,
   );
   const dueIds = new Set(dueEntries.map(([id]) => id));
   const upcoming = planned.filter(({ id, fireAtMs }) => fireAtMs > nowMs && !dueIds.has(id));
+  const changed = upcoming.filter(
+    (notification) => !pending.some((other) => isSameNotification(notification, other)),
+  );
   const awaitingDelivery = planned.filter(({ id }) => dueIds.has(id));
   const retainedIds = new Set([...upcoming, ...awaitingDelivery].map(({ id }) => id));
 
   return {
     idsToCancel: pending.map(({ id }) => id).filter((id) => !retainedIds.has(id)),
-    notificationsToSchedule: upcoming.filter(
-      (notification) => !pending.some((other) => isSameNotification(notification, other)),
-    ),
+    notificationsToSchedule: mustRescheduleAll ? upcoming : changed,
     fireTimesById: Object.fromEntries([
       ...dueEntries,
       ...upcoming.map(({ id, fireAtMs }) => [id, fireAtMs]),

@@ -1,8 +1,9 @@
 import { range } from 'd3-array';
 import { PRICE_DECIMAL_COUNT } from '../prices/difference.js';
+import { getPublicationMs } from '../prices/refreshPolicy.js';
 import { roundDecimal } from '../rounding.js';
 import { groupConsecutiveHours } from '../time/intervals.js';
-import { MINUTE_MS, MINUTES_PER_HOUR } from '../time/units.js';
+import { HOUR_MS, MINUTE_MS, MINUTES_PER_HOUR } from '../time/units.js';
 import { getInstantMs } from '../time/zoneTime.js';
 
 export const DEFAULT_NOTIFICATION_RULES = {
@@ -38,5 +39,10 @@ export function findAlertRuns({ direction, thresholdCkWh }, hourlyPrices) {
 /** Returns 15 minutes before `windowStartMs`, or the start itself once that time has passed. */
 export function getReminderMs(windowStartMs, nowMs) {
   const leadTimeMs = windowStartMs - REMINDER_LEAD_MS;
-  return leadTimeMs > nowMs ? leadTimeMs : windowStartMs;
+  return leadTimeMs > nowMs ? leadTimeMs : Math.max(windowStartMs, nowMs + MINUTE_MS);
+}
+
+/** Returns whether a provisional window starts before the prices that could replace it are due. */
+export function isPremature({ isProvisional, startMs, deadlineDay }) {
+  return isProvisional && startMs < getPublicationMs(deadlineDay - 1) + HOUR_MS;
 }

@@ -1,16 +1,19 @@
 import { mean, min, range } from 'd3-array';
 import { createDayPricing } from '../tariffs/dayPricing.js';
-import { findTariffVersion } from '../tariffs/versions.js';
+import { findTariffVersion, listTypedRates } from '../tariffs/versions.js';
 import { getHourInterval } from '../time/intervals.js';
 import { listDayHours } from './hourlyPrices.js';
 import { classifyTiers } from './tiers.js';
 
-// Time-of-use windows need no market prices and can span a weekend with adjacent holidays.
-const LOOKAHEAD_DAY_COUNT = 6;
+// Time-of-use windows need no market prices and can end more than a week ahead.
+const LOOKAHEAD_DAY_COUNT = 10;
 
-function listLowestRateIntervals(day) {
+function listLowestRateIntervals(tariff, day) {
   const { rateIntervals, getTariffCkWh } = createDayPricing(day);
   const lowestRateCkWh = min(rateIntervals, (interval) => interval.rateCkWh);
+  const peakRateCkWh = Math.max(...listTypedRates(tariff));
+  // A weekend tariff's working days are at the peak rate throughout.
+  if (lowestRateCkWh === peakRateCkWh) return [];
   return rateIntervals
     .filter((interval) => interval.rateCkWh === lowestRateCkWh)
     .map((interval) => ({ ...interval, tariffCkWh: getTariffCkWh(interval, null) }));
@@ -25,9 +28,10 @@ function listCheapHourIntervals(dayHours, priceKey) {
 
 function listCheapIntervals({ hourlyPrices, zone, tariffs, epochDay }) {
   const dayHours = listDayHours(hourlyPrices, epochDay, zone);
-  switch (findTariffVersion(tariffs, epochDay)?.type) {
+  const tariff = findTariffVersion(tariffs, epochDay);
+  switch (tariff?.type) {
     case 'timeOfUse':
-      return listLowestRateIntervals({ tariffs, zone, epochDay, dayHours });
+      return listLowestRateIntervals(tariff, { tariffs, zone, epochDay, dayHours });
     case 'spotIndexed':
     case 'regulated':
       return listCheapHourIntervals(dayHours, 'tariffCkWh');

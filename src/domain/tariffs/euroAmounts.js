@@ -1,5 +1,6 @@
 import { CENTS_PER_EURO } from '../prices/cost.js';
 import { roundDecimal } from '../rounding.js';
+import { listTypedRates } from './versions.js';
 
 const CONVERTED_DECIMAL_COUNT = 6;
 
@@ -12,11 +13,10 @@ function convertIfInEuros(priceCkWh) {
   return roundDecimal(priceCkWh * CENTS_PER_EURO, CONVERTED_DECIMAL_COUNT);
 }
 
-/** Returns the first fixed or period price of `tariff` that was probably typed in EUR/kWh, if any. */
+/** Returns the first price of `tariff` that was probably typed in EUR/kWh, if any. */
 export function findEuroAmount(tariff) {
-  return [tariff.energyCkWh, ...tariff.periods.map((period) => period.priceCkWh)].find(
-    isProbablyInEuros,
-  );
+  if (tariff.type === 'regulated') return undefined;
+  return listTypedRates(tariff).find(isProbablyInEuros);
 }
 
 /** Returns `tariff` with every price that was probably typed in EUR/kWh converted to c/kWh. */

@@ -15,6 +15,14 @@ import { formatIsoDate } from '../time/calendar.js';
 
 export const TARIFF_TYPES = ['fixed', 'timeOfUse', 'spotIndexed', 'regulated'];
 
+/** Returns the base rate and each period's price, in c/kWh. */
+export function listTypedRates(tariff) {
+  return [
+    tariff.energyCkWh ?? tariff.markupCkWh,
+    ...tariff.periods.map((period) => period.priceCkWh),
+  ];
+}
+
 /** Returns the version in force on `epochDay`, or null. The earliest also covers earlier days. */
 export function findTariffVersion(tariffs, epochDay) {
   if (tariffs.length === 0) return null;

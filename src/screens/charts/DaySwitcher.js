@@ -54,9 +54,7 @@ export function DaySwitcher({ day, onSelect }) {
         isDisabled={!day.previousDay}
         onPress={() => onSelect(day.previousDay)}
       />
-      <AppText variant="heading" aria-live="polite">
-        {formatDayTitle(day.epochDay, today)}
-      </AppText>
+      <AppText variant="heading">{formatDayTitle(day.epochDay, today)}</AppText>
       <IconButton
         icon={ChevronRightIcon}
         label={t('charts.nextDay')}

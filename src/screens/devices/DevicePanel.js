@@ -12,7 +12,7 @@ import { summarizeSaving } from '../../domain/devices/savings.js';
 import { getEpochDay } from '../../domain/time/zoneTime.js';
 import { formatSaving, summarizeDevice } from '../../i18n/deviceText.js';
 import { formatDayInSentence, formatTime } from '../../i18n/timeText.js';
-import { selectCalendar } from '../../store/selectors/priceSelectors.js';
+import { selectCalendar, selectCurrentTariff } from '../../store/selectors/priceSelectors.js';
 import { chartHeights, colors, savingColors, statusColors } from '../../theme/theme.js';
 import { ICON_BY_DEVICE_KIND } from './deviceIcons.js';
 import { NoWindowNotice } from './NoWindowNotice.js';
@@ -33,12 +33,13 @@ function StartTime({ startMs }) {
 
 function WindowSummary({ suggestion, hasReminder }) {
   const { t } = useTranslation();
+  const tariff = useAppStore(selectCurrentTariff);
   return (
     <>
       <WindowChart window={suggestion} height={chartHeights.strip} />
       <SpreadRow>
         <AppText variant="control" color={savingColors[summarizeSaving(suggestion).outcome]}>
-          {formatSaving(suggestion)}
+          {formatSaving(suggestion, tariff)}
         </AppText>
         {suggestion.isProvisional && (
           <FootnoteText color={statusColors.warning}>{t('devices.provisional.title')}</FootnoteText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common/Notice.js';
 import { HourglassIcon, InfoIcon } from '../../components/icons.js';
 import { useAppStore } from '../../contexts/StoreContext.js';
-import { formatShortfall } from '../../i18n/deviceText.js';
+import { describeShortfall } from '../../i18n/deviceText.js';
 import { selectNowMs } from '../../store/selectors/priceSelectors.js';
 import { colors } from '../../theme/theme.js';
 
@@ -26,8 +26,7 @@ export function NoWindowNotice({ plan }) {
   return (
     <Notice
       icon={InfoIcon}
-      title={t('devices.infeasible.title')}
-      detail={formatShortfall(plan, nowMs)}
+      {...describeShortfall(plan, nowMs)}
       link={{
         label: t('common.edit'),
         onPress: () => navigation.navigate('DeviceEditor', { deviceId: plan.device.id }),

@@ -34,18 +34,13 @@ export function ReminderControls({ plan }) {
     return <CaptionText align="center">{t('devices.reminder.sent', { time })}</CaptionText>;
   if (!plan.hasReminder) {
     return (
-      <ActionButton
-        icon={BellIcon}
-        label={t('devices.reminder.set')}
-        onPress={requestReminder}
-        isDisabled={plan.suggestion.startMs === nowMs}
-      />
+      <ActionButton icon={BellIcon} label={t('devices.reminder.set')} onPress={requestReminder} />
     );
   }
   return (
     <Column $gap={spacing.small}>
       <OutputFailureNotice />
-      <CaptionText align="center" aria-live="polite">
+      <CaptionText align="center">
         {time ? t('devices.reminder.setFor', { time }) : t('devices.reminder.awaitingWindow')}
       </CaptionText>
       <ActionButton

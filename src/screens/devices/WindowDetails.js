@@ -5,18 +5,22 @@ import { Notice } from '../../components/common/Notice.js';
 import { Panel } from '../../components/common/Panel.js';
 import { EqualIcon, HourglassIcon, SunIcon } from '../../components/icons.js';
 import { EstimateNote } from '../../components/prices/EstimateNote.js';
+import { useAppStore } from '../../contexts/StoreContext.js';
+import { formatSaving } from '../../i18n/deviceText.js';
+import { selectCurrentTariff } from '../../store/selectors/priceSelectors.js';
 import { chartHeights, colors } from '../../theme/theme.js';
 import { CostTiles } from './CostTiles.js';
 import { WindowHeadline } from './WindowHeadline.js';
 
 function CostNotice({ suggestion }) {
   const { t } = useTranslation();
+  const title = formatSaving(suggestion, useAppStore(selectCurrentTariff));
   if (suggestion.isCoveredBySolar) {
     return (
       <Notice
         icon={SunIcon}
         color={colors.solar}
-        title={t('devices.saving.solar')}
+        title={title}
         detail={t('devices.solarCostDetail')}
       />
     );
@@ -26,7 +30,7 @@ function CostNotice({ suggestion }) {
     <Notice
       icon={EqualIcon}
       color={colors.accent}
-      title={t('devices.saving.constant')}
+      title={title}
       detail={t('devices.constantCostDetail')}
     />
   );

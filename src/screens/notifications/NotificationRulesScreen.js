@@ -44,7 +44,11 @@ export function NotificationRulesScreen() {
       {permission === 'undetermined' && <PermissionRequestNotice />}
       <OutputFailureNotice />
       <SectionCaption title={t('notifications.rules')} />
-      <ListGroup style={{ opacity: isGranted ? 1 : opacities.dimmed }}>
+      <ListGroup
+        role="group"
+        aria-label={t('notifications.rules')}
+        style={{ opacity: isGranted ? 1 : opacities.dimmed }}
+      >
         {Object.values(rules).map((rule) => (
           <RuleRow key={rule.kind} rule={rule} isDisabled={!isGranted} />
         ))}

@@ -28,7 +28,7 @@ export function CurrentPricePanel({ price }) {
       <SpreadRow>
         <AppText variant="heading">{formatTimeRange(getHourInterval(price.startMs), zone)}</AppText>
         <Tag
-          label={t('now.tierHour', { tier: t(`tiers.${price.tier}`) })}
+          label={t('now.tierHour', { context: tariff?.type, tier: t(`tiers.${price.tier}`) })}
           color={colors[price.tier]}
         />
       </SpreadRow>

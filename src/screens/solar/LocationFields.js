@@ -40,6 +40,7 @@ export function LocationFields() {
       />
       {isDenied && (
         <Notice
+          isAnnounced
           icon={MapPinOffIcon}
           title={t('solar.setup.denied.title')}
           detail={t('solar.setup.denied.detail')}

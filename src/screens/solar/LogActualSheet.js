@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FootnoteText } from '../../components/common/AppText.js';
 import { ActionButton } from '../../components/common/buttons.js';
 import { Notice } from '../../components/common/Notice.js';
 import { DateField } from '../../components/forms/DateField.js';
@@ -12,13 +13,16 @@ import { parseDecimal } from '../../domain/input/parseDecimal.js';
 import { getActualKwhLimits } from '../../domain/solar/calibration.js';
 import { formatCompactNumber, formatEnergy } from '../../i18n/numberText.js';
 import { formatDate } from '../../i18n/timeText.js';
-import { selectLoggableDays, selectSolarLogEntry } from '../../store/selectors/solarSelectors.js';
+import {
+  selectCloudForecast,
+  selectLoggableDays,
+  selectSolarLogEntry,
+} from '../../store/selectors/solarSelectors.js';
 import { colors } from '../../theme/theme.js';
 
-function PredictionNotice() {
+function PredictionNotice({ entry }) {
   const { t } = useTranslation();
-  const epochDay = useWatch({ name: 'epochDay' });
-  const { predictedKwh, actualKwh } = useAppStore((state) => selectSolarLogEntry(state, epochDay));
+  const { predictedKwh, actualKwh } = entry;
   const detail =
     actualKwh === null
       ? t('solar.log.predictionDetail')
@@ -38,7 +42,7 @@ export function LogActualSheet({ entry, onClose }) {
   const { t } = useTranslation();
   const solarSystem = useAppStore((state) => state.solarSystem);
   const loggableDays = useAppStore(selectLoggableDays);
-  const logSolarActual = useAppStore((state) => state.logSolarActual);
+  const saveSolarActual = useAppStore((state) => state.saveSolarActual);
   const form = useForm({
     defaultValues: {
       epochDay: entry?.epochDay ?? loggableDays.suggestedDay,
@@ -46,13 +50,14 @@ export function LogActualSheet({ entry, onClose }) {
     },
   });
 
+  const epochDay = useWatch({ name: 'epochDay', control: form.control });
+  const editedEntry = useAppStore((state) => entry ?? selectSolarLogEntry(state, epochDay));
+
   return (
     <FormSheet
       form={form}
       title={entry ? formatDate(entry.epochDay, 'withYear') : t('solar.log.title')}
-      onSubmit={({ epochDay, energy }) =>
-        logSolarActual({ epochDay, actualKwh: parseDecimal(energy) })
-      }
+      onSubmit={({ energy }) => saveSolarActual(editedEntry, parseDecimal(energy))}
       onClose={onClose}
     >
       {!entry && (
@@ -69,7 +74,7 @@ export function LogActualSheet({ entry, onClose }) {
         unit={t('units.kwh')}
         limits={getActualKwhLimits(solarSystem)}
       />
-      <PredictionNotice />
+      <PredictionNotice entry={editedEntry} />
     </FormSheet>
   );
 }
@@ -77,9 +82,13 @@ export function LogActualSheet({ entry, onClose }) {
 export function LogActualButton() {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A record keeps its prediction for good, so it must not be made without cloud data.
+  const hasForecast = useAppStore(selectCloudForecast) !== null;
   return (
     <>
+      {!hasForecast && <FootnoteText align="center">{t('solar.log.needsForecast')}</FootnoteText>}
       <ActionButton
+        isDisabled={!hasForecast}
         icon={PlusIcon}
         label={t('solar.log.title')}
         onPress={() => setIsSheetOpen(true)}

@@ -70,14 +70,14 @@ export function SolarTodayPanel() {
   const { t } = useTranslation();
   const [solarDay] = useAppStore(selectSolarDays);
   const { isCalibrated, factor } = useAppStore(selectCalibration);
+  const title = solarDay.isTypical ? t('solar.typicalToday') : t('solar.expectedToday');
+  const energy = formatEnergy(solarDay.totalKwh);
 
   return (
     <SummaryPanel color={colors.solar}>
-      <View>
+      <View accessible aria-label={`${title} ${t('units.energy', { energy })}`}>
         <SpreadRow>
-          <CaptionText>
-            {solarDay.isTypical ? t('solar.typicalToday') : t('solar.expectedToday')}
-          </CaptionText>
+          <CaptionText>{title}</CaptionText>
           {isCalibrated && (
             <Tag
               label={t('solar.calibration.done', { change: formatCalibration(factor) })}
@@ -86,7 +86,7 @@ export function SolarTodayPanel() {
           )}
         </SpreadRow>
         <FigureText variant="display" color={colors.solar}>
-          {formatEnergy(solarDay.totalKwh)}
+          {energy}
           <AppText variant="heading" color={colors.solar}>{` ${t('units.kwh')}`}</AppText>
         </FigureText>
       </View>

@@ -11,7 +11,7 @@ import { colors } from '../../theme/theme.js';
 export function HistoryNotice() {
   const { t } = useTranslation();
   const download = useAppStore((state) => state.historyDownload);
-  const downloadHistory = useAppStore((state) => state.downloadHistory);
+  const refreshMarketData = useAppStore((state) => state.refreshMarketData);
   if (!download) return null;
 
   if (download.status === 'failed') {
@@ -20,7 +20,7 @@ export function HistoryNotice() {
         icon={ICON_BY_FAILURE_REASON[download.failureReason]}
         title={t('statistics.history.paused')}
         detail={t(`failures.${download.failureReason}.title`)}
-        link={{ label: t('statistics.history.resume'), onPress: downloadHistory }}
+        link={{ label: t('statistics.history.resume'), onPress: refreshMarketData }}
       />
     );
   }

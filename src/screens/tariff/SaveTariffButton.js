@@ -1,62 +1,55 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextButton } from '../../components/common/buttons.js';
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
-import { ChoiceDialog } from '../../components/overlays/ConfirmDialog.js';
 import { useAppStore } from '../../contexts/StoreContext.js';
-import { CENTS_PER_EURO } from '../../domain/prices/cost.js';
-import { convertEuroAmounts, findEuroAmount } from '../../domain/tariffs/euroAmounts.js';
+import { findEuroAmount } from '../../domain/tariffs/euroAmounts.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { formatCompactNumber } from '../../i18n/numberText.js';
+import { selectTariffs } from '../../store/selectors/priceSelectors.js';
+import { EuroAmountDialog, LaterVersionDialog } from './saveDialogs.js';
 import { convertToTariff } from './tariffForm.js';
 
-function EuroAmountDialog({ tariff, onChoose, onDismiss }) {
-  const { t } = useTranslation();
-  const amount = findEuroAmount(tariff);
-  const amounts = {
-    typed: formatCompactNumber(amount),
-    converted: formatCompactNumber(amount * CENTS_PER_EURO),
-  };
-  return (
-    <ChoiceDialog
-      title={t('tariff.euros.title')}
-      detail={t('tariff.euros.detail', amounts)}
-      onDismiss={onDismiss}
-    >
-      <TextButton label={t('tariff.euros.keep', amounts)} onPress={() => onChoose(tariff)} />
-      <TextButton
-        label={t('tariff.euros.convert', amounts)}
-        onPress={() => onChoose(convertEuroAmounts(tariff))}
-      />
-    </ChoiceDialog>
-  );
-}
-
-/** Saves the surrounding tariff form, first asking about any price that looks like euros. */
+/** Saves the surrounding form, after asking about a price in euros or an overriding later version. */
 export function SaveTariffButton({ label, onSaved }) {
+  const tariffs = useAppStore(selectTariffs);
   const saveTariff = useAppStore((state) => state.saveTariff);
-  const [ambiguousTariff, setAmbiguousTariff] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const dismissQuestion = () => setQuestion(null);
 
-  const [storeTariff] = useAsyncAction(async (tariff) => {
-    setAmbiguousTariff(null);
-    await saveTariff(tariff);
+  const [storeTariff] = useAsyncAction(async (tariff, options) => {
+    dismissQuestion();
+    await saveTariff(tariff, options);
     onSaved();
   });
 
-  async function submitTariff(values) {
-    const tariff = convertToTariff(values);
-    if (findEuroAmount(tariff)) setAmbiguousTariff(tariff);
+  async function checkLaterVersions(tariff) {
+    const laterVersion = tariffs.find(({ validFrom }) => validFrom > tariff.validFrom);
+    if (laterVersion) setQuestion({ topic: 'laterVersion', tariff, laterVersion });
     else await storeTariff(tariff);
+  }
+
+  async function checkEuroAmounts(tariff) {
+    if (findEuroAmount(tariff)) setQuestion({ topic: 'euroAmount', tariff });
+    else await checkLaterVersions(tariff);
   }
 
   return (
     <>
-      <SubmitButton label={label} onSubmit={submitTariff} />
-      {ambiguousTariff && (
+      <SubmitButton
+        label={label}
+        onSubmit={(values) => checkEuroAmounts(convertToTariff(values))}
+      />
+      {question?.topic === 'euroAmount' && (
         <EuroAmountDialog
-          tariff={ambiguousTariff}
-          onChoose={storeTariff}
-          onDismiss={() => setAmbiguousTariff(null)}
+          tariff={question.tariff}
+          onChoose={checkLaterVersions}
+          onDismiss={dismissQuestion}
+        />
+      )}
+      {question?.topic === 'laterVersion' && (
+        <LaterVersionDialog
+          laterVersion={question.laterVersion}
+          onKeep={() => storeTariff(question.tariff)}
+          onReplace={() => storeTariff(question.tariff, { replacesLaterVersions: true })}
+          onDismiss={dismissQuestion}
         />
       )}
     </>

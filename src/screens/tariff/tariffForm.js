@@ -4,6 +4,7 @@ import { isWithinLimits, LIMITS } from '../../domain/input/limits.js';
 import { parseDecimal } from '../../domain/input/parseDecimal.js';
 import { DEFAULT_REGULATED_MARKUP_CKWH } from '../../domain/tariffs/regulated.js';
 import { listTemplates } from '../../domain/tariffs/templates.js';
+import { listTypedRates } from '../../domain/tariffs/versions.js';
 import { formatIsoDate } from '../../domain/time/calendar.js';
 import { formatCompactNumber } from '../../i18n/numberText.js';
 
@@ -99,8 +100,7 @@ export function convertToTariff(values) {
 
 /** Returns whether every typed number of a converted `tariff` is valid. */
 export function isCompleteTariff(tariff) {
-  const baseRates = tariff.type === 'regulated' ? [] : [tariff.energyCkWh ?? tariff.markupCkWh];
-  const prices = [...baseRates, ...tariff.periods.map((period) => period.priceCkWh)];
+  const prices = tariff.type === 'regulated' ? [] : listTypedRates(tariff);
   return (
     prices.every((priceCkWh) => isWithinLimits(priceCkWh, LIMITS.priceCkWh)) &&
     isWithinLimits(tariff.vatPct, LIMITS.vatPct) &&

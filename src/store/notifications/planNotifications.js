@@ -1,20 +1,14 @@
-import {
-  findAlertRuns,
-  getReminderMs,
-  listSummaryTimes,
-} from '../../domain/notifications/rules.js';
+import { findAlertRuns, listSummaryTimes } from '../../domain/notifications/rules.js';
 import { findNextCheapWindow } from '../../domain/prices/cheapWindow.js';
 import { listDayHours } from '../../domain/prices/hourlyPrices.js';
 import { findTariffVersion } from '../../domain/tariffs/versions.js';
 import { HOUR_MS } from '../../domain/time/units.js';
 import { getDayInterval } from '../../domain/time/zoneTime.js';
 import {
-  describeBestWindow,
   describeDailySummary,
   describePriceAlert,
   describeSolarGridAlert,
 } from '../../i18n/notificationText.js';
-import { selectDevicePlans } from '../selectors/deviceSelectors.js';
 import {
   selectCalendar,
   selectCheapWindows,
@@ -22,17 +16,14 @@ import {
   selectHourlyPrices,
   selectZone,
 } from '../selectors/priceSelectors.js';
-import { selectIsUnlocked } from '../selectors/proSelectors.js';
+import { selectIsRuleActive } from '../selectors/proSelectors.js';
 import { selectSolarGridWindows } from '../selectors/solarSelectors.js';
+import { planBestWindows } from './planBestWindows.js';
 
 // iOS keeps 64 pending notifications.
 const MAX_PENDING_COUNT = 60;
 // Android can deliver an inexact alarm this late.
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
-
-function isRuleActive(state, kind) {
-  return state.notificationRules[kind].isEnabled && selectIsUnlocked(state, kind);
-}
 
 function selectTextContext(state) {
   return { tariff: selectCurrentTariff(state), zone: selectZone(state) };
@@ -43,7 +34,7 @@ function createNotification(kind, fireAtMs, path, text) {
 }
 
 function planDailySummaries(state) {
-  if (!isRuleActive(state, 'dailySummary')) return [];
+  if (!selectIsRuleActive(state, 'dailySummary')) return [];
   const zone = selectZone(state);
   const summaryTimes = listSummaryTimes(
     state.notificationRules.dailySummary,
@@ -64,23 +55,8 @@ function planDailySummaries(state) {
   });
 }
 
-function planBestWindows(state) {
-  if (!selectIsUnlocked(state, 'devices')) return [];
-  return selectDevicePlans(state)
-    .filter((plan) => plan.hasReminder || isRuleActive(state, 'bestWindow'))
-    .filter((plan) => plan.suggestion.status === 'found')
-    .map(({ device, suggestion, notificationId }) => {
-      const fireAtMs = getReminderMs(suggestion.startMs, state.nowMs);
-      const text = describeBestWindow({ device, suggestion, ...selectTextContext(state) });
-      return {
-        ...createNotification('bestWindow', fireAtMs, `devices/${device.id}`, text),
-        id: notificationId,
-      };
-    });
-}
-
 function planPriceAlerts(state) {
-  if (!isRuleActive(state, 'priceAlert')) return [];
+  if (!selectIsRuleActive(state, 'priceAlert')) return [];
   const rule = state.notificationRules.priceAlert;
   return findAlertRuns(rule, selectHourlyPrices(state)).map((run) => {
     const text = describePriceAlert({ rule, run, ...selectTextContext(state) });
@@ -89,7 +65,7 @@ function planPriceAlerts(state) {
 }
 
 function planSolarGridAlerts(state) {
-  if (!isRuleActive(state, 'solarGrid')) return [];
+  if (!selectIsRuleActive(state, 'solarGrid')) return [];
   return selectSolarGridWindows(state).map((solarGridWindow) => {
     const text = describeSolarGridAlert({ solarGridWindow, ...selectTextContext(state) });
     return createNotification('solarGrid', solarGridWindow.startMs, 'solar', text);

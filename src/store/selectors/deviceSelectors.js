@@ -18,7 +18,7 @@ export function planDevice(device, planningInputs) {
     suggestion,
     hasReminder: device.reminderDay === suggestion.deadlineDay,
     // One id per allowed interval, shared by the reminder and the best-window rule.
-    notificationId: `bestWindow-${device.id}-${suggestion.deadlineDay}`,
+    notificationId: `bestWindow-${device.id}-${suggestion.deadlineMs}`,
   };
 }
 

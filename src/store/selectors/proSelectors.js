@@ -7,3 +7,7 @@ export function selectIsUnlocked(state, feature) {
 export function selectIsPurchaseRunning(state) {
   return state.purchaseStatus === 'buying' || state.purchaseStatus === 'restoring';
 }
+
+export function selectIsRuleActive(state, kind) {
+  return state.notificationRules[kind].isEnabled && selectIsUnlocked(state, kind);
+}

@@ -49,7 +49,7 @@ export const selectSolarGridWindows = createSelector(
   findSolarGridWindows,
 );
 
-/** `(state, epochDay)`: that day's logged record, or a new one whose `actualKwh` is null. */
+/** `(state, epochDay)`: that day's record for the current system; `actualKwh` is null until logged. */
 export const selectSolarLogEntry = createSelector(
   [
     selectSolarActuals,
@@ -60,7 +60,7 @@ export const selectSolarLogEntry = createSelector(
   ],
   (solarActuals, solarSystem, cloudDays, zone, epochDay) => {
     const loggedEntry = solarActuals.find((actual) => actual.epochDay === epochDay);
-    if (loggedEntry) return loggedEntry;
+    if (loggedEntry?.systemRevision === solarSystem.revision) return loggedEntry;
     const { totalKwh } = predictSolarDay({
       solarSystem,
       cloudDays,
@@ -70,7 +70,7 @@ export const selectSolarLogEntry = createSelector(
     });
     return {
       epochDay,
-      actualKwh: null,
+      actualKwh: loggedEntry?.actualKwh ?? null,
       predictedKwh: totalKwh,
       systemRevision: solarSystem.revision,
     };

@@ -58,7 +58,9 @@ export function createLifecycleSlice({ clock, database, getState, setState }) {
   }
 
   async function enterForeground() {
-    setState({ isForeground: true });
+    // iOS also reports `active` after each system prompt.
+    if (getState().isForeground) return;
+    setState({ isForeground: true, isRefreshingPrices: true, mustRescheduleAll: true });
     scheduleTick();
     await advanceClock();
     const state = getState();

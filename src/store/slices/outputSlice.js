@@ -22,12 +22,13 @@ export function createOutputSlice({
       planned: planNotifications(state, nowMs),
       pending: await pushGateway.listScheduledNotifications(),
       fireTimesById: state.fireTimesById,
+      mustRescheduleAll: state.mustRescheduleAll,
       nowMs,
     });
     for (const id of idsToCancel) await pushGateway.cancelNotification(id);
     for (const notification of notificationsToSchedule)
       await pushGateway.scheduleNotification(notification);
-    setState({ fireTimesById });
+    setState({ fireTimesById, mustRescheduleAll: false });
     await writeSettings(database, { fireTimesById });
   }
 
@@ -48,6 +49,8 @@ export function createOutputSlice({
 
   return {
     fireTimesById: {},
+    /** Set on each return to the foreground: Android drops alarms at a force stop but lists them. */
+    mustRescheduleAll: false,
     hasOutputFailed: false,
     /** Brings the scheduled notifications and the widgets in line with the state. */
     syncOutputs: () => enqueueTask(syncOutputs),

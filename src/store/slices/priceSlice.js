@@ -115,7 +115,7 @@ export function createPriceSlice({
     const state = getState();
     if (!state.isForeground) return;
     if (state.priceFailureCount > 0) {
-      refreshTimer = setTimeout(refreshPrices, getRetryDelayMs(state.priceFailureCount));
+      refreshTimer = setTimeout(state.refreshMarketData, getRetryDelayMs(state.priceFailureCount));
     } else if (!selectIsTomorrowPublished(state)) {
       const delayMs = getPollDelayMs({
         zone: selectZone(state),

@@ -1,13 +1,17 @@
 import { FREE_ENTITLEMENT } from '../../domain/pro/entitlement.js';
+import { writeSettings } from '../../storage/settingsRepository.js';
 import { selectIsPurchaseRunning } from '../selectors/proSelectors.js';
 
-export function createProSlice({ billing, clock, getState, setState, saveSettings }) {
+export function createProSlice({ billing, clock, database, getState, setState, publishState }) {
   async function applyStoreAnswer({ isPro, transactionId }) {
     const previous = getState().entitlement;
     const hasEverBeenPro = isPro || previous.hasEverBeenPro;
-    await saveSettings({
-      entitlement: { isPro, hasEverBeenPro, transactionId, verifiedAtMs: clock.getNowMs() },
-    });
+    const entitlement = { isPro, hasEverBeenPro, transactionId, verifiedAtMs: clock.getNowMs() };
+    // The app store holds the purchase, so it applies at once, even if the local copy is not written.
+    await Promise.allSettled([
+      publishState({ entitlement }),
+      writeSettings(database, { entitlement }),
+    ]);
     if (isPro && !previous.isPro) {
       setState({ purchaseStatus: 'idle' });
       // Not awaited: the history download takes minutes.

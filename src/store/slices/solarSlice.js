@@ -7,11 +7,7 @@ import {
 } from '../../storage/solarActualRepository.js';
 import { getFailureReason } from '../getFailureReason.js';
 import { selectZone } from '../selectors/priceSelectors.js';
-import {
-  selectActiveSolarSystem,
-  selectCloudForecast,
-  selectSolarLogEntry,
-} from '../selectors/solarSelectors.js';
+import { selectActiveSolarSystem, selectCloudForecast } from '../selectors/solarSelectors.js';
 import { sharePendingCalls } from '../sharePendingCalls.js';
 
 export function createSolarSlice(context) {
@@ -68,8 +64,9 @@ export function createSolarSlice(context) {
       refreshCloudCover();
     },
 
-    async logSolarActual({ epochDay, actualKwh }) {
-      await writeSolarActual(database, { ...selectSolarLogEntry(getState(), epochDay), actualKwh });
+    /** `entry` is a stored record to correct, or comes from `selectSolarLogEntry`. */
+    async saveSolarActual(entry, actualKwh) {
+      await writeSolarActual(database, { ...entry, actualKwh });
       await publishSolarActuals();
     },
 

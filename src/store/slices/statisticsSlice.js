@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { SourceError } from '../../api/SourceError.js';
 import { PRO_HISTORY_DAY_COUNT } from '../../domain/pro/entitlement.js';
 import { planHistoryRequests } from '../../domain/statistics/historyRequests.js';
 import { formatPriceCsv } from '../../domain/statistics/priceCsv.js';
@@ -37,6 +38,12 @@ export function createStatisticsSlice({ database, fileSharer, priceSource, getSt
     });
   }
 
+  // During an outage the source can answer "no data", which would mark every day as absent.
+  function assertSourceIsAnswering() {
+    const reason = getState().priceFailureReason;
+    if (reason) throw new SourceError(reason, `The last price refresh failed: ${reason}`);
+  }
+
   function canDownload(zoneCode) {
     return getState().zoneCode === zoneCode && selectIsUnlocked(getState(), 'statistics');
   }
@@ -47,6 +54,7 @@ export function createStatisticsSlice({ database, fileSharer, priceSource, getSt
     try {
       for (const request of await listHistoryRequests({ zone, today })) {
         if (!canDownload(zoneCode)) break;
+        assertSourceIsAnswering();
         setState({
           historyDownload: { status: 'running', storedDayCount: today - 1 - request.lastDay },
         });

@@ -18,8 +18,8 @@ export function createTariffSlice({ database, setState, publishState }) {
     },
 
     /** Adds a version, or replaces the one with the same `validFrom`. */
-    async saveTariff(tariff) {
-      await writeTariff(database, tariff);
+    async saveTariff(tariff, options = { replacesLaterVersions: false }) {
+      await writeTariff(database, tariff, options);
       await publishTariffs();
     },
 

@@ -1,7 +1,5 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  env: {
-    // Rewrites Paper's barrel imports so that unused components stay out of the bundle.
-    production: { plugins: ['react-native-paper/babel'] },
-  },
+  // Rewrites Paper's barrel imports, so that bundles and tests load only the components in use.
+  plugins: ['react-native-paper/babel'],
 };

@@ -27,6 +27,7 @@ const sharedConfig = {
 const APP_TEST_PATTERN = '/test/(acceptance|screens|services)/';
 
 export default {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

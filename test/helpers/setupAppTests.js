@@ -1,4 +1,10 @@
+import { Dimensions } from 'react-native';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+beforeEach(() => jest.clearAllMocks());

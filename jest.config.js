@@ -20,6 +20,8 @@ const UNTRANSPILED_PACKAGES = [
 
 const sharedConfig = {
   roots: ['<rootDir>/test'],
+  // Global lookups are slow in Jest's sandbox, and the calculations make millions.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
 };

@@ -9,13 +9,20 @@ function formatUtcTime(instantMs) {
   return new Date(instantMs).toISOString().replace(':00.000', '');
 }
 
+// Indented as in ENTSO-E's responses, since that affects parsing time.
+function buildPoint(position, valueElement) {
+  return `
+              <Point>
+                <position>${position}</position>
+                  ${valueElement}
+              </Point>`;
+}
+
 /** A null in `values` omits that position. */
 export function buildPeriod({ startMs, values, resolutionMin = 60, valueField = 'price.amount' }) {
   const endMs = startMs + values.length * resolutionMin * MINUTE_MS;
   const points = values.map((value, index) =>
-    value === null
-      ? ''
-      : `<Point><position>${index + 1}</position>${buildElement(valueField, value)}</Point>\n`,
+    value === null ? '' : buildPoint(index + 1, buildElement(valueField, value)),
   );
   return `<Period>
     <timeInterval><start>${formatUtcTime(startMs)}</start><end>${formatUtcTime(endMs)}</end></timeInterval>

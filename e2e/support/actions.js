@@ -20,10 +20,6 @@ export function waitForText(page, text) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
-export async function readText(page, pattern) {
-  return page.getByText(pattern).filter({ visible: true }).first().textContent();
-}
-
 /** Drags across the chart named `label`, between two fractions of its width. */
 export async function dragAcrossChart(page, label, [startFraction, endFraction]) {
   const { x, y, width, height } = await page.getByRole('slider', { name: label }).boundingBox();

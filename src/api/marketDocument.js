@@ -19,7 +19,8 @@ export function isNoDataAcknowledgement(xml) {
 
 function parseXml(xml) {
   try {
-    return parser.parse(xml);
+    // Over half of a response is indentation, which the parser would read character by character.
+    return parser.parse(xml.replace(/>\s+</g, '><'));
   } catch (error) {
     throw new DocumentError(`Malformed XML: ${error.message}`);
   }

@@ -3,7 +3,7 @@ import { diffNotifications } from '../../domain/notifications/diffNotifications.
 import { floorToStep, MINUTE_MS } from '../../domain/time/units.js';
 import { writeSettings } from '../../storage/settingsRepository.js';
 import { planNotifications } from '../notifications/planNotifications.js';
-import { buildWidgetSnapshot } from '../widgets/buildWidgetSnapshot.js';
+import { buildWidgetSnapshot, selectSnapshotInputs } from '../widgets/buildWidgetSnapshot.js';
 
 export function createOutputSlice({
   clock,
@@ -14,6 +14,7 @@ export function createOutputSlice({
   setState,
 }) {
   const enqueueTask = createTaskQueue();
+  let writtenSnapshotInputs = null;
 
   async function reconcileNotifications(state, nowMs) {
     // Until the permission has been read, an empty plan would cancel valid notifications.
@@ -33,7 +34,10 @@ export function createOutputSlice({
   }
 
   async function writeWidgetSnapshot(state, nowMs) {
+    const inputs = selectSnapshotInputs({ ...state, nowMs });
+    if (inputs === writtenSnapshotInputs) return;
     await widgetStore.writeSnapshot(buildWidgetSnapshot(state, nowMs));
+    writtenSnapshotInputs = inputs;
   }
 
   async function syncOutputs() {

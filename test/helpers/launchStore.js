@@ -23,7 +23,7 @@ export function flushPendingWork() {
 }
 
 /** Starts a store on `services` in the foreground. Returns the services, `actions` and `getState`. */
-export async function startStore(services) {
+async function startStore(services) {
   const { getState } = createAppStore(services);
   const actions = getState();
   await actions.initializeApp();

@@ -17,14 +17,14 @@ export function runExpo(directory, cliArguments) {
   });
 }
 
-/** Copies the project into `directory` and generates ios/ and android/ there. */
-export function prebuildProject(directory) {
+/** Copies the project into `directory` and generates the native project of `platform` there. */
+export function prebuildProject(directory, platform) {
   for (const input of PREBUILD_INPUTS) {
     fs.cpSync(path.join(PROJECT_ROOT, input), path.join(directory, input), { recursive: true });
   }
   const nodeModules = path.join(PROJECT_ROOT, 'node_modules');
   fs.symlinkSync(nodeModules, path.join(directory, 'node_modules'), 'junction');
-  runExpo(directory, ['prebuild', '--no-install']);
+  runExpo(directory, ['prebuild', '--no-install', '--platform', platform]);
 }
 
 /** Parses `xml`, with attributes as properties named without their namespace. */

@@ -100,7 +100,7 @@ describe('Pro rules', () => {
       {
         fireAtMs: parseTime('14 00:00'),
         title: 'Market below 5 c/kWh',
-        body: 'From 00:00 until 04:00; on average market 2.50 c/kWh.',
+        body: 'From 00:00 until 04:00; market 2.50 c/kWh on average.',
       },
     ]);
   });

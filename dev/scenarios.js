@@ -51,6 +51,7 @@ export const SCENARIOS = {
   portugal: { zone: PORTUGAL, tariffs: [buildTemplateTariff(PORTUGAL, { base: 24, night: 13 })] },
   regulated: { zone: SPAIN, tariffs: [REGULATED_TARIFF] },
   switzerland: { zone: SWITZERLAND, resolutionMin: 60 },
+  'future-tariff': { tariffs: [FIXED_TARIFF, { ...DYNAMIC_TARIFF, validFrom: '2030-01-01' }] },
   'tariff-versions': { tariffs: [FIXED_TARIFF, { ...DYNAMIC_TARIFF, validFrom: '2026-10-01' }] },
 
   'one-to-24': { getPrice: getOneTo24Price, resolutionMin: 60 },

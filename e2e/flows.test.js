@@ -42,7 +42,7 @@ defineFlowTest('a time-of-use tariff shows on Now and in the chart', 'no-tariff'
   await fillField(page, 'Day (all other times)', '32,5');
   await fillField(page, 'Night', '21');
   await pressControls(page, 'Every day', 'From', 'toggle keyboard');
-  await page.getByRole('dialog').getByRole('textbox').last().fill('36');
+  await page.getByRole('dialog').getByRole('textbox').last().pressSequentially('36');
   await pressControls(page, 'OK', 'Done', 'Save tariff');
 
   await waitForText(page, 'Next cheap window 22:36–06:00');

@@ -83,6 +83,8 @@ export const SCREENSHOT_STATES = {
   'tariff-match': ['regulated', ...TARIFF_EDITOR, 'Match'],
   'tariff-versions': ['tariff-versions', ...TARIFF_EDITOR, { scrollTo: 'Versions' }],
 
+  'tariff-later-version': ['future-tariff', ...TARIFF_EDITOR, 'Save'],
+
   'pro-devices-locked': ['dynamic', 'Devices'],
   'pro-solar-locked': ['dynamic', 'Solar'],
   'pro-statistics-locked': ['dynamic', ...STATISTICS],

@@ -15,7 +15,7 @@ const ButtonArea = styled(PressableArea)`
   gap: ${spacing.small}px;
   border-radius: ${radii.tile}px;
   background-color: ${({ $background = 'transparent' }) => $background};
-  opacity: ${({ disabled }) => (disabled ? opacities.dimmed : 1)};
+  opacity: ${({ disabled, $isBusy }) => (disabled && !$isBusy ? opacities.dimmed : 1)};
 `;
 
 const WideButtonArea = styled(ButtonArea)`
@@ -31,7 +31,8 @@ export function ActionButton({ label, icon: Icon, onPress, isSecondary, isBusy, 
     <WideButtonArea
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      $isBusy={isBusy}
       onPress={() => onPress()}
       $background={isSecondary ? ACCENT_TINT : colors.accent}
     >

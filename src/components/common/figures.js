@@ -27,13 +27,14 @@ const FigureFrame = styled.View`
 
 /** A labelled number that shares a row with others. */
 export function Figure({ label, value, color, detail, variant = 'readout' }) {
+  const captionVariant = useIsNarrowScreen() ? 'axis' : 'footnote';
   return (
     <FigureFrame accessible aria-label={[label, value, detail].filter(Boolean).join(' ')}>
-      <FootnoteText>{label}</FootnoteText>
+      <FootnoteText variant={captionVariant}>{label}</FootnoteText>
       <FigureText variant={variant} color={color}>
         {value}
       </FigureText>
-      {detail && <FootnoteText>{detail}</FootnoteText>}
+      {detail && <FootnoteText variant={captionVariant}>{detail}</FootnoteText>}
     </FigureFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../contexts/StoreContext.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { sizes, spacing, statusColors } from '../../theme/theme.js';
 import { AppText, FootnoteText } from '../common/AppText.js';
 import { ActionButton } from '../common/buttons.js';
@@ -7,9 +8,10 @@ import { Row } from '../common/flex.js';
 import { StatePanel } from '../common/StatePanel.js';
 import { CheckIcon, LockIcon } from '../icons.js';
 
-/** Replaces the locked `feature`. `children` are an optional preview of it. */
+/** Replaces the locked `feature`. `children` illustrate it, where there is room. */
 export function PaywallCard({ feature, children }) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const openProSheet = useAppStore((state) => state.openProSheet);
 
   return (
@@ -18,7 +20,7 @@ export function PaywallCard({ feature, children }) {
       title={t(`paywall.${feature}.title`)}
       detail={t(`paywall.${feature}.detail`)}
     >
-      {children}
+      {!isNarrowScreen && children}
       {t(`paywall.${feature}.benefits`, { returnObjects: true }).map((benefit) => (
         <Row key={benefit} $gap={spacing.small}>
           <CheckIcon color={statusColors.success} size={sizes.icon} />

@@ -22,12 +22,10 @@ function BuyButton({ proPrice, purchaseStatus }) {
   const buyPro = useAppStore((state) => state.buyPro);
   const loadProPrice = useAppStore((state) => state.loadProPrice);
 
-  if (proPrice.status === 'loading')
-    return <ActionButton isBusy isDisabled label={t('pro.loadingPrice')} />;
+  if (proPrice.status === 'loading') return <ActionButton isBusy label={t('pro.loadingPrice')} />;
   if (proPrice.status === 'unavailable')
     return <ActionButton label={t('common.tryAgain')} onPress={loadProPrice} />;
-  if (purchaseStatus === 'buying')
-    return <ActionButton isBusy isDisabled label={t('pro.buying')} />;
+  if (purchaseStatus === 'buying') return <ActionButton isBusy label={t('pro.buying')} />;
   return (
     <ActionButton
       label={t('pro.buy', { price: proPrice.text })}

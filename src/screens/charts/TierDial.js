@@ -21,7 +21,7 @@ const FULL_TURN = 2 * Math.PI;
 const LABEL_MARGIN = 24;
 const LABEL_OFFSET = 16;
 const RING_WIDTH = 26;
-const HIGHLIGHT_GROWTH = 5;
+const HIGHLIGHT_GROWTH = 7;
 
 const buildArcPath = arc().padAngle(0.028).cornerRadius(2);
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TierLegend } from '../../components/charts/ChartLegend.js';
 import { Panel } from '../../components/common/Panel.js';
 import { PressableArea } from '../../components/common/PressableArea.js';
@@ -12,10 +12,13 @@ import { findHour } from '../../domain/time/intervals.js';
 import { selectCurrentHourMs } from '../../store/selectors/priceSelectors.js';
 import { chartHeights } from '../../theme/theme.js';
 
+const MIN_TALL_SCREEN_HEIGHT = 900;
+
 export function CompactForecast() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const geometry = useForecastGeometry(chartHeights.medium);
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const geometry = useForecastGeometry(isTallScreen ? chartHeights.tall : chartHeights.medium);
   const currentHour = findHour(geometry.hours, useAppStore(selectCurrentHourMs));
 
   return (

@@ -61,7 +61,7 @@ export function DifferenceButton({ price, tariff }) {
             {t(`now.difference.${direction}`, { amount: formatPrice(Math.abs(differenceCkWh)) })}
           </AppText>
         </FlexItem>
-        <InfoIcon color={color} size={sizes.icon} />
+        <InfoIcon color={color} size={isNarrowScreen ? sizes.smallIcon : sizes.icon} />
       </TintedArea>
       {isSheetOpen && (
         <BottomSheet

@@ -10,11 +10,11 @@ function hasSameTimes(firstPeriods, secondPeriods) {
   return firstPeriods.map(formatPeriod).join() === secondPeriods.map(formatPeriod).join();
 }
 
-/** Renders only while there is a template other than the current `periods`. */
+/** A country's only template is offered just while there are no `periods`. */
 export function TemplatePicker({ countryCode, periods, onSelect }) {
   const { t } = useTranslation();
   const templates = listTemplates(countryCode);
-  if (templates.every((template) => hasSameTimes(template.periods, periods))) return null;
+  if (templates.length === 1 && periods.length > 0) return null;
 
   return (
     <FieldFrame label={t('tariff.template')}>

@@ -6,7 +6,9 @@ process.env.TZ = 'America/Los_Angeles';
 const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
 
 const UNTRANSPILED_PACKAGES = [
-  'react-native',
+  'react-native/',
+  'react-native-safe-area-context/jest',
+  'react-native-gesture-handler',
   '@react-native',
   'expo',
   '@expo',
@@ -23,7 +25,10 @@ const sharedConfig = {
   // Global lookups are slow in Jest's sandbox, and the calculations make millions.
   sandboxInjectedGlobals: ['Math'],
   transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
-  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  // Transforms those packages at any nesting depth, and no others.
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')}))`,
+  ],
 };
 
 const APP_TEST_PATTERN = '/test/(acceptance|screens|services)/';

@@ -1,5 +1,0 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Rewrites Paper's barrel imports, so that bundles and tests load only the components in use.
-  plugins: ['react-native-paper/babel'],
-};

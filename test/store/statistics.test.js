@@ -52,6 +52,17 @@ describe('history download', () => {
     expect((await actions.queryStatistics(30)).coveredDayCount).toBe(30);
   });
 
+  test('is not cut short by a "no data" outage that begins during the download', async () => {
+    const { actions, entsoe } = await launchStore(INTERRUPTED_DOWNLOAD);
+    Object.assign(entsoe, { mode: 'online', fixedBody: NO_DATA_DOCUMENT });
+    await actions.downloadHistory();
+
+    entsoe.fixedBody = null;
+    await advanceMinutes(1);
+
+    expect((await actions.queryStatistics(90)).coveredDayCount).toBe(61);
+  });
+
   test('does not ask again for days that the source lacks', async () => {
     const { entsoe } = await launchStore({ isPro: true, historyDayCount: 20 });
 

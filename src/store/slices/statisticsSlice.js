@@ -26,19 +26,6 @@ export function createStatisticsSlice({ database, fileSharer, priceSource, getSt
     });
   }
 
-  async function downloadDays({ firstDay, lastDay }, zone) {
-    const slots = await priceSource.fetchPrices({
-      zoneCode: zone.code,
-      ...getDayRangeInterval(firstDay, lastDay, zone),
-    });
-    await writeHistorySlots(database, {
-      zoneCode: zone.code,
-      slots,
-      requestedDays: range(firstDay, lastDay + 1),
-    });
-  }
-
-  // During an outage the source can answer "no data", which would mark every day as absent.
   function assertSourceIsAnswering() {
     const reason = getState().priceFailureReason;
     if (reason) throw new SourceError(reason, `The last price refresh failed: ${reason}`);
@@ -48,18 +35,35 @@ export function createStatisticsSlice({ database, fileSharer, priceSource, getSt
     return getState().zoneCode === zoneCode && selectIsUnlocked(getState(), 'statistics');
   }
 
+  // The source can also answer "no data" during an outage, which a refresh of today reveals.
+  async function recordAbsentDays(zoneCode, absentDays) {
+    await getState().refreshPrices();
+    if (!canDownload(zoneCode)) return;
+    assertSourceIsAnswering();
+    await writeHistorySlots(database, { zoneCode, slots: [], requestedDays: absentDays });
+  }
+
+  async function downloadMissingDays({ zone, today }) {
+    const zoneCode = zone.code;
+    const absentDays = [];
+    for (const { firstDay, lastDay } of await listHistoryRequests({ zone, today })) {
+      if (!canDownload(zoneCode)) return;
+      assertSourceIsAnswering();
+      setState({ historyDownload: { status: 'running', storedDayCount: today - 1 - lastDay } });
+      const interval = getDayRangeInterval(firstDay, lastDay, zone);
+      const slots = await priceSource.fetchPrices({ zoneCode, ...interval });
+      const requestedDays = range(firstDay, lastDay + 1);
+      if (slots.length > 0) await writeHistorySlots(database, { zoneCode, slots, requestedDays });
+      else absentDays.push(...requestedDays);
+    }
+    if (absentDays.length > 0) await recordAbsentDays(zoneCode, absentDays);
+  }
+
   const downloadZoneHistory = sharePendingCalls(async (zoneCode) => {
     const { zone, today } = selectCalendar(getState());
     let failure = null;
     try {
-      for (const request of await listHistoryRequests({ zone, today })) {
-        if (!canDownload(zoneCode)) break;
-        assertSourceIsAnswering();
-        setState({
-          historyDownload: { status: 'running', storedDayCount: today - 1 - request.lastDay },
-        });
-        await downloadDays(request, zone);
-      }
+      await downloadMissingDays({ zone, today });
       if (canDownload(zoneCode)) completionDayByZone.set(zoneCode, today);
     } catch (error) {
       failure = { status: 'failed', failureReason: getFailureReason(error) };

@@ -116,6 +116,7 @@ export const SCENARIOS = {
     weatherMode: 'offline',
     getPrice: getFlatPrice,
   },
+  'solar-long-log': { ...SOLAR, loggedDayCount: 30 },
   'solar-stale': { ...SOLAR, cacheAgeHours: 50, weatherMode: 'offline', loggedDayCount: 2 },
 
   'notifications-not-asked': { permission: 'undetermined' },

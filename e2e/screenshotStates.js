@@ -122,6 +122,7 @@ export const SCREENSHOT_STATES = {
   solar: ['demo', 'Solar'],
   'solar-calibrated': ['demo', ...SOLAR_HISTORY],
   'solar-log': ['demo', 'Solar', 'Logged days'],
+  'solar-log-paged': ['solar-long-log', 'Solar', 'Logged days', { scrollTo: 'Show earlier days' }],
   'solar-log-sheet': ['solar-stale', 'Solar', 'Log actual'],
   'solar-not-set-up': ['pro', 'Solar'],
   'solar-setup': ['location-denied', 'Solar', 'Set up', 'south-west', 'Use my location'],

@@ -51,6 +51,23 @@ test('corrects a logged day', async () => {
   expect(screen.getByText('7.5 kWh')).toBeVisible();
 });
 
+test('lists the newest 14 logged days at first', async () => {
+  await openSolar({ solarSystem: SOLAR_SYSTEM, loggedDayCount: 15 });
+
+  await pressControls('Logged days');
+
+  expect(screen.getByText('30 Dec 2026')).toBeVisible();
+  expect(screen.queryByText('29 Dec 2026')).toBeNull();
+});
+
+test('shows earlier logged days on request', async () => {
+  await openSolar({ solarSystem: SOLAR_SYSTEM, loggedDayCount: 15 });
+
+  await pressControls('Logged days', 'Show earlier days');
+
+  expect(screen.getByText('29 Dec 2026')).toBeVisible();
+});
+
 test('deleting a logged day lowers the calibration progress', async () => {
   await openSolar({ solarSystem: SOLAR_SYSTEM, loggedDayCount: 3 });
 

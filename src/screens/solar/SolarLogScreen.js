@@ -2,6 +2,7 @@ import { reverse } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText.js';
+import { TextButton } from '../../components/common/buttons.js';
 import { FlexItem, Row } from '../../components/common/flex.js';
 import { ListGroup } from '../../components/common/ListGroup.js';
 import { LinkRow } from '../../components/common/ListRow.js';
@@ -14,6 +15,8 @@ import { formatEnergy } from '../../i18n/numberText.js';
 import { formatDate } from '../../i18n/timeText.js';
 import { colors, spacing } from '../../theme/theme.js';
 import { LogActualButton, LogActualSheet } from './LogActualSheet.js';
+
+const ROWS_PER_PAGE = 14;
 
 function EntryRow({ entry, onEdit }) {
   const { t } = useTranslation();
@@ -48,6 +51,7 @@ export function SolarLogScreen() {
   const { t } = useTranslation();
   const solarActuals = useAppStore((state) => state.solarActuals);
   const [editedEntry, setEditedEntry] = useState(null);
+  const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
 
   return (
     <StackLayout title={t('solar.log.listTitle')} footer={<LogActualButton />}>
@@ -59,10 +63,16 @@ export function SolarLogScreen() {
         />
       ) : (
         <ListGroup>
-          {reverse(solarActuals).map((entry) => (
+          {reverse(solarActuals.slice(-rowCount)).map((entry) => (
             <EntryRow key={entry.epochDay} entry={entry} onEdit={() => setEditedEntry(entry)} />
           ))}
         </ListGroup>
+      )}
+      {solarActuals.length > rowCount && (
+        <TextButton
+          label={t('solar.log.showEarlier')}
+          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        />
       )}
       {editedEntry && <LogActualSheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}
     </StackLayout>

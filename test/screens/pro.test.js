@@ -63,7 +63,7 @@ describe('Statistics', () => {
   test('shows the progress of the history download', async () => {
     await openStatistics({ hasCache: false, sourceMode: 'stalled', onlineRequestCount: 2 });
 
-    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 21, max: 365 });
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 22, max: 365 });
   });
 
   test('reports a failed export', async () => {

@@ -49,7 +49,7 @@ export function createStatisticsSlice({ database, fileSharer, priceSource, getSt
     for (const { firstDay, lastDay } of await listHistoryRequests({ zone, today })) {
       if (!canDownload(zoneCode)) return;
       assertSourceIsAnswering();
-      setState({ historyDownload: { status: 'running', storedDayCount: today - 1 - lastDay } });
+      setState({ historyDownload: { status: 'running', storedDayCount: today - lastDay } });
       const interval = getDayRangeInterval(firstDay, lastDay, zone);
       const slots = await priceSource.fetchPrices({ zoneCode, ...interval });
       const requestedDays = range(firstDay, lastDay + 1);

@@ -18,10 +18,13 @@ export function formatWindowPrice(
   });
 }
 
-export function formatCheapWindowPrice({ cheapWindow, tariff }, decimalCount) {
-  return tariff?.type === 'fixed'
-    ? t('cheapWindow.samePrice')
-    : formatWindowPrice(cheapWindow, tariff, decimalCount);
+export function formatCheapWindowPrice({ cheapWindow, tariff, nowMs }, decimalCount) {
+  if (tariff?.type === 'fixed') return t('cheapWindow.samePrice');
+  const price = formatWindowPrice(cheapWindow, tariff, decimalCount);
+  const isInProgress = cheapWindow.startMs <= nowMs;
+  const spansSeveralPrices = tariff?.type !== 'timeOfUse' && cheapWindow.endMs - nowMs > HOUR_MS;
+  // Without the label, the mean of a window in progress would read as the current price.
+  return isInProgress && spansSeveralPrices ? t('cheapWindow.meanPrice', { price }) : price;
 }
 
 export function formatCheapWindowTitle({ cheapWindow, zone, nowMs }) {
@@ -40,7 +43,7 @@ function formatCountdown(delayMs) {
 
 export function formatCheapWindowDetail({ cheapWindow, tariff, zone, nowMs }) {
   if (!cheapWindow) return t('cheapWindow.noneDetail');
-  const price = formatCheapWindowPrice({ cheapWindow, tariff });
+  const price = formatCheapWindowPrice({ cheapWindow, tariff, nowMs });
   if (cheapWindow.startMs <= nowMs) {
     return t('cheapWindow.inProgressDetail', {
       duration: formatCountdown(cheapWindow.endMs - nowMs),

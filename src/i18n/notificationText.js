@@ -8,7 +8,7 @@ import { formatDayInSentence, formatEndTime, formatTime, formatTimeRange } from 
 
 function formatSummaryWindow({ cheapWindow, tariff, zone, nowMs }) {
   if (!cheapWindow) return t('push.summary.noWindow');
-  const price = formatCheapWindowPrice({ cheapWindow, tariff });
+  const price = formatCheapWindowPrice({ cheapWindow, tariff, nowMs });
   if (cheapWindow.startMs <= nowMs) {
     return t('push.summary.windowInProgress', {
       time: formatEndTime(cheapWindow.endMs, { zone, nowMs }),

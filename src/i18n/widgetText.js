@@ -62,7 +62,7 @@ function describeWindowLines({ cheapWindow, tariff, zone, nowMs }) {
       lockScreenDetail: t('cheapWindow.none'),
     };
   }
-  const price = formatCheapWindowPrice({ cheapWindow, tariff }, DECIMAL_COUNT);
+  const price = formatCheapWindowPrice({ cheapWindow, tariff, nowMs }, DECIMAL_COUNT);
   if (cheapWindow.startMs <= nowMs) {
     const time = formatEndTime(cheapWindow.endMs, { zone, nowMs });
     return {
